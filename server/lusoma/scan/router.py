@@ -6,6 +6,7 @@ from lusoma.body_limits import create_route_class
 from lusoma.context import Context
 from lusoma.errors import ApiError, describe_errors
 from lusoma.model_client import ModelUnavailableError
+from lusoma.scan.decoding import CorruptImageError
 from lusoma.scan.schemas import ScanResponse
 from lusoma.scan.upload import MAX_IMAGE_BYTES, open_image
 
@@ -27,6 +28,8 @@ async def scan_timetable(
     )
     try:
         entries = await context.timetable_reader.read_entries(open_image(await image.read()))
+    except CorruptImageError as error:
+        raise ApiError(422, "unreadable_image", "The image data is corrupt.") from error
     except ModelUnavailableError as error:
         raise ApiError(503, "model_unavailable", f"The model server failed: {error}.") from error
     if not entries:

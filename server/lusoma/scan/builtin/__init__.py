@@ -1,0 +1,1 @@
+"""The built-in timetable reader: OpenCV finds the structure and Tesseract reads the text."""

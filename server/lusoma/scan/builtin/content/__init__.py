@@ -1,0 +1,1 @@
+"""Steps from the text of a cell to a course."""

@@ -1,0 +1,119 @@
+"""Splits the phrases of a cell into courses with a code, a name, a room and a lecturer."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from lusoma.scan.builtin.content.codes import find_codes
+from lusoma.scan.builtin.content.phrases import Phrase, Role, clean_text, is_break
+from lusoma.scan.builtin.content.titles import group_paragraphs, join_phrases, select_title
+from lusoma.scan.builtin.layout.placement import ColumnKind
+
+# Marks such as "***" are read as letters, but with less confidence than this.
+MIN_TITLE_CONFIDENCE = 35
+
+
+@dataclass(frozen=True)
+class Course:
+    # The printed code, or the name of a course that has none.
+    label: str
+    name: str | None = None
+    lecturer: str | None = None
+    room: str | None = None
+    # Tesseract's confidence in the line that holds the label.
+    confidence: float = 100
+
+
+def parse_courses(phrases: list[Phrase], cell_width: int) -> list[Course]:
+    """Return each course of a cell; parallel classes share one."""
+    courses = (_parse_course(part, cell_width) for part in _split_classes(phrases))
+    return [course for course in courses if course]
+
+
+def parse_columns(columns: dict[ColumnKind, str]) -> list[Course]:
+    """Return the course of a list's row, from the text under its headings."""
+    fields = {kind: clean_text(text) or None for kind, text in columns.items()}
+    label, name = fields.get("code") or fields.get("name"), fields.get("name")
+    if label is None or is_break(label):
+        return []
+    if codes := find_codes(label):
+        remainder = label[: codes[0].start].rstrip("([") + label[codes[0].end :].lstrip(")]")
+        name = name if name and name != label else clean_text(remainder) or None
+        label = codes[0].text
+    return [Course(label, name, fields.get("lecturer"), fields.get("room"))]
+
+
+def _split_classes(phrases: list[Phrase]) -> list[list[Phrase]]:
+    starts = [
+        index
+        for index, phrase in enumerate(phrases)
+        if phrase.role is Role.CODE and not _is_cross_listing(phrases, index)
+    ] or [index for index, phrase in enumerate(phrases) if phrase.role is Role.BATCH]
+    # Each class has as many phrases before its code as the first one has.
+    cuts = [max(first + 1, second - starts[0]) for first, second in pairwise(starts)]
+    return [phrases[start:stop] for start, stop in pairwise([0, *cuts, len(phrases)])]
+
+
+def _is_cross_listing(phrases: Sequence[Phrase], index: int) -> bool:
+    """Return whether a code is a second one for the same class, as in "PHC1112 / PHX2124"."""
+    if index == 0 or (previous := phrases[index - 1].code) is None:
+        return False
+    has_slash = "/" in phrases[index - 1].line.text
+    return has_slash and not phrases[index].text.startswith(previous.prefix)
+
+
+def _parse_course(phrases: list[Phrase], cell_width: int) -> Course | None:
+    code = next((phrase for phrase in phrases if phrase.role is Role.CODE), None)
+    if code is None:
+        phrases = _promote_abbreviation(phrases)
+    paragraphs = group_paragraphs(phrases, cell_width)
+    if code:
+        # Fields after the code come first: what precedes it is often the student group.
+        index = next(index for index, paragraph in enumerate(paragraphs) if code in paragraph)
+        title = _select_name(paragraphs[:index], paragraphs[index + 1 :])
+        paragraphs = paragraphs[index + 1 :] + paragraphs[:index]
+    else:
+        title = select_title(paragraphs)
+    label = [code] if code else title
+    if label is None or is_break(join_phrases(label)):
+        return None
+    confidence = label[0].line.confidence
+    if code is None and confidence < MIN_TITLE_CONFIDENCE:
+        return None
+    others = [paragraph for paragraph in paragraphs if paragraph is not title]
+    return Course(
+        label=join_phrases(label),
+        name=join_phrases(title) if title else None,
+        lecturer=_find_field(others, (Role.LECTURER, Role.TEXT, Role.BRACKETED)),
+        room=_find_field(others, (Role.ROOM,)),
+        confidence=confidence,
+    )
+
+
+def _promote_abbreviation(phrases: list[Phrase]) -> list[Phrase]:
+    """Read a leading "MATH 2" or "Physics Lab 2" as the course, though it has a room's form."""
+    if not phrases or phrases[0].role not in (Role.ROOM, Role.NOTE):
+        return phrases
+    has_title = any(item.role is Role.TEXT and len(item.text) > 4 for item in phrases)
+    is_abbreviation = re.fullmatch(
+        r"(?i)(?!room|hall|lab|l?lt|online|group)[a-z][a-z &/]+[- ]*\d?", phrases[0].text
+    )
+    if has_title or not is_abbreviation:
+        return phrases
+    return [replace(phrases[0], role=Role.TEXT), *phrases[1:]]
+
+
+def _select_name(before: list[list[Phrase]], after: list[list[Phrase]]) -> list[Phrase] | None:
+    """Return the name next to a code. Initials, or text beyond the room, are the lecturer."""
+    following = after if after and after[0][0].role is not Role.ROOM else []
+    for paragraphs in (following, before[-1:]):
+        title = select_title(paragraphs)
+        if title and not re.fullmatch(r"[A-Z]{2,3}|[A-Z][.,].*", join_phrases(title)):
+            return title
+    return None
+
+
+def _find_field(paragraphs: list[list[Phrase]], roles: tuple[Role, ...]) -> str | None:
+    texts = (join_phrases(item) for role in roles for item in paragraphs if item[0].role is role)
+    return next((text for text in texts if len(text) > 1), None)

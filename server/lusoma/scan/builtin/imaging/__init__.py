@@ -1,0 +1,1 @@
+"""Steps from pixels to text lines and separators."""

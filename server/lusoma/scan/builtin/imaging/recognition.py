@@ -1,0 +1,138 @@
+"""Reads cropped text lines with Tesseract."""
+
+import threading
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass, replace
+from typing import cast
+
+import cv2
+import numpy as np
+from tesserocr import PSM, RIL, PyTessBaseAPI, iterate_level
+
+from lusoma.scan.builtin.geometry import Span
+from lusoma.scan.builtin.imaging.morphology import Pixels, as_pixels, scale_image
+from lusoma.scan.builtin.imaging.segmentation import LineImage
+from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE, TextLine, Word, compute_confidence
+
+# tesserocr's stubs give its enumeration members no type.
+SINGLE_LINE = cast(PSM, PSM.SINGLE_LINE)
+RAW_LINE = cast(PSM, PSM.RAW_LINE)
+WORD_LEVEL = cast(RIL, RIL.WORD)
+
+BORDER_PIXELS = 8
+TIME_CHARACTERS = "0123456789:.- AMPampto"
+
+
+@dataclass(frozen=True)
+class RecognitionPass:
+    line_height: int
+    segmentation_mode: PSM
+    sharpening: float = 0.0
+    whitelist: str = ""
+
+
+TEXT_PASSES = (
+    RecognitionPass(30, SINGLE_LINE, sharpening=0.8),
+    RecognitionPass(32, RAW_LINE, sharpening=1.5),
+)
+TIME_PASSES = (
+    RecognitionPass(40, SINGLE_LINE, sharpening=2.0, whitelist=TIME_CHARACTERS),
+    RecognitionPass(24, RAW_LINE, whitelist=TIME_CHARACTERS),
+)
+
+
+class TextRecognizer:
+    """A pool of threads that each own a Tesseract engine, because an engine is not thread-safe."""
+
+    def __init__(self, *, tessdata_directory: str, thread_count: int) -> None:
+        self._tessdata_directory = tessdata_directory
+        self._thread_state = threading.local()
+        self._executor = ThreadPoolExecutor(thread_count, "tesseract", self._create_engine)
+
+    def read_lines(self, images: Sequence[LineImage]) -> list[TextLine]:
+        """Return one line for each of `images`; an unreadable one has no words."""
+        return list(self._executor.map(self._read_line, images))
+
+    def read_times(self, images: Sequence[LineImage]) -> list[tuple[str, ...]]:
+        """Return further readings of each of `images`, limited to the characters of times."""
+
+        def read_time(image: LineImage) -> tuple[str, ...]:
+            return tuple(_join_words(self._recognize(image, step)) for step in TIME_PASSES)
+
+        return list(self._executor.map(read_time, images))
+
+    def measure_legibility(self, images: Sequence[LineImage], *, quarter_turns: int) -> float:
+        """Return the mean confidence of `images` after `quarter_turns` anticlockwise."""
+
+        def measure_line(image: LineImage) -> float:
+            return compute_confidence(
+                self._recognize(_rotate(image, quarter_turns), TEXT_PASSES[0])
+            )
+
+        return sum(self._executor.map(measure_line, images)) / max(len(images), 1)
+
+    def _create_engine(self) -> None:
+        self._thread_state.engine = PyTessBaseAPI(
+            path=self._tessdata_directory, variables={"tessedit_do_invert": "0"}
+        )
+
+    def _read_line(self, image: LineImage) -> TextLine:
+        stroke_width = _measure_stroke_width(image.ink)
+        if image.is_vertical:
+            readings = [self._recognize(_rotate(image, turns), TEXT_PASSES[0]) for turns in (1, 3)]
+            best = max(readings, key=compute_confidence)
+            words = tuple(replace(word, x=image.box.x) for word in best)
+            return TextLine(words, image.box, stroke_width)
+        readings = []
+        for step in TEXT_PASSES:
+            readings.append(self._recognize(image, step))
+            if compute_confidence(readings[-1]) >= RELIABLE_CONFIDENCE:
+                break
+        best, *others = sorted(readings, key=compute_confidence, reverse=True)
+        return TextLine(best, image.box, stroke_width, tuple(map(_join_words, others)))
+
+    def _recognize(self, image: LineImage, step: RecognitionPass) -> tuple[Word, ...]:
+        scale = step.line_height / image.ink.shape[0]
+        pixels = _render_line(scale_image(image.ink, scale), step)
+        height, width = pixels.shape
+        engine = self._thread_state.engine
+        engine.SetPageSegMode(step.segmentation_mode)
+        engine.SetVariable("tessedit_char_whitelist", step.whitelist)
+        engine.SetImageBytes(pixels.tobytes(), width, height, 1, width)
+        engine.Recognize()
+        words = []
+        for result in iterate_level(engine.GetIterator(), WORD_LEVEL):
+            if result.Empty(WORD_LEVEL) or not (text := result.GetUTF8Text(WORD_LEVEL).strip()):
+                continue
+            left, right = (
+                image.crop_box.x.low + round((position - BORDER_PIXELS) / scale)
+                for position in result.BoundingBox(WORD_LEVEL)[::2]
+            )
+            words.append(Word(text, Span(left, right), result.Confidence(WORD_LEVEL)))
+        return tuple(words)
+
+
+def _rotate(image: LineImage, quarter_turns: int) -> LineImage:
+    return replace(image, ink=np.ascontiguousarray(np.rot90(image.ink, quarter_turns)))
+
+
+def _measure_stroke_width(ink: Pixels) -> float:
+    """Return twice the area of the strokes divided by their perimeter."""
+    values = np.clip(ink.astype(np.float32) - 0.2 * ink.max(), 0, None)
+    perimeter = np.hypot(*np.gradient(values)).sum()
+    return float(2 * values.sum() / max(perimeter, 1))
+
+
+def _join_words(words: tuple[Word, ...]) -> str:
+    return " ".join(word.text for word in words)
+
+
+def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
+    """Return `ink` as sharpened black text on white, with a border."""
+    values = ink.astype(np.float32)
+    values += step.sharpening * (values - cv2.GaussianBlur(values, (0, 0), step.line_height / 15))
+    background, foreground = np.percentile(values, (35, 98))
+    background = max(background, 0)
+    darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
+    return np.pad(as_pixels(255 - 255 * darkness), BORDER_PIXELS, constant_values=255)

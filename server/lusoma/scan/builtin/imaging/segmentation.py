@@ -1,0 +1,127 @@
+"""Groups glyphs into text lines and crops them. Sizes are in glyph heights."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from lusoma.scan.builtin.geometry import Box, Span, enclose_boxes, group_connected
+from lusoma.scan.builtin.imaging.morphology import (
+    Pixels,
+    apply_dilation,
+    as_pixels,
+    label_components,
+)
+from lusoma.scan.builtin.imaging.separators import Separators
+
+MIN_LINE_HEIGHT = 0.42
+MAX_GLYPH_HEIGHT = 6.0
+# Each glyph reaches this share of its own height to both sides: across a space, not a column gap.
+GLYPH_REACH = 0.6
+# A pixel row with less than this share of a line's typical ink separates two touching lines.
+LINE_GAP_DENSITY = 0.25
+MIN_VERTICAL_GLYPH_COUNT = 3
+
+
+@dataclass(frozen=True)
+class LineImage:
+    box: Box
+    # Ink contrast inside `crop_box`, which adds a margin to `box`.
+    ink: Pixels
+    crop_box: Box
+    is_vertical: bool
+
+
+def select_glyphs(strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Pixels:
+    """Return `strokes` without rules, fragments of rules, specks and pictures."""
+    labels, statistics = label_components(as_pixels(strokes > rule_mask))
+    _, _, widths, heights, areas = statistics.T
+    touches_rule = np.zeros(len(statistics), bool)
+    touches_rule[labels[apply_dilation(rule_mask, 3, 3) > rule_mask]] = True
+    is_fragment = touches_rule & (np.minimum(widths, heights) <= 2) & (areas < glyph_height)
+    is_horizontal_bar = (widths > 2 * glyph_height) & (heights < MIN_LINE_HEIGHT * glyph_height)
+    is_vertical_bar = (heights > 1.7 * glyph_height) & (heights > 10 * widths)
+    is_frame = (heights > 2 * glyph_height) & (areas < 0.12 * widths * heights)
+    is_glyph = (
+        (heights < MAX_GLYPH_HEIGHT * glyph_height)
+        & (areas > 2)
+        & ~(is_fragment | is_horizontal_bar | is_vertical_bar | is_frame)
+    )
+    is_glyph[0] = False
+    return as_pixels(is_glyph.take(labels))
+
+
+def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float) -> list[Box]:
+    """Return a box for each horizontal run of `glyphs` that no separator crosses."""
+    _, statistics = label_components(glyphs)
+    glyph_boxes = [
+        part
+        for left, top, width, height, _ in statistics[1:].tolist()
+        for part in _split_touching_lines(
+            Box(Span(left, left + width), Span(top, top + height)), glyphs, glyph_height
+        )
+    ]
+    bands = np.zeros_like(glyphs)
+    for box in glyph_boxes:
+        reach = GLYPH_REACH * max(box.y.length, 0.8 * glyph_height)
+        bands[Box(box.x.expand(reach), box.y.expand(-(box.y.length // 3))).slices] = 1
+    bands[separators.vertical > 0] = 0
+    for box in glyph_boxes:
+        bands[box.y.center, box.x.low : box.x.high] = 1
+    band_labels, _ = label_components(bands)
+    groups: dict[int, list[Box]] = {}
+    for box in glyph_boxes:
+        groups.setdefault(int(band_labels[box.y.center, box.x.center]), []).append(box)
+    return [
+        part
+        for group in groups.values()
+        if max(box.y.length for box in group) >= MIN_LINE_HEIGHT * glyph_height
+        for part in _split_touching_lines(enclose_boxes(group), glyphs, glyph_height)
+    ]
+
+
+def crop_lines(boxes: list[Box], ink: Pixels, separators: Separators) -> list[LineImage]:
+    """Crop each of `boxes`, after joining the single glyphs of a rotated word."""
+
+    def are_stacked(first: Box, second: Box) -> bool:
+        if -first.y.measure_overlap(second.y) > 0.45 * max(first.x.length, second.x.length):
+            return False
+        upper, lower = sorted((first.y.center, second.y.center))
+        is_separated = separators.horizontal[upper:lower, first.x.center].any()
+        return first.x.is_aligned_with(second.x) and not is_separated
+
+    lines = [_crop_line(box, ink, is_vertical=False) for box in boxes if not _is_narrow(box)]
+    for stack in group_connected([box for box in boxes if _is_narrow(box)], are_stacked):
+        outline = enclose_boxes(stack)
+        if outline.y.length > 2.2 * outline.x.length and len(stack) >= MIN_VERTICAL_GLYPH_COUNT:
+            lines.append(_crop_line(outline, ink, is_vertical=True))
+        else:
+            lines.extend(_crop_line(box, ink, is_vertical=False) for box in stack)
+    return lines
+
+
+def _is_narrow(box: Box) -> bool:
+    return box.x.length < 2 * box.y.length
+
+
+def _split_touching_lines(box: Box, glyphs: Pixels, glyph_height: float) -> list[Box]:
+    margin = round(0.7 * glyph_height)
+    if box.y.length < 1.9 * glyph_height or box.x.length < max(glyph_height, box.y.length):
+        return [box]
+    profile = glyphs[box.slices].sum(axis=1)
+    row = margin + int(profile[margin:-margin].argmin())
+    if profile[row] > LINE_GAP_DENSITY * min(profile[:row].mean(), profile[row:].mean()):
+        return [box]
+    parts = []
+    for span in (Span(box.y.low, box.y.low + row), Span(box.y.low + row, box.y.high)):
+        rows, columns = np.nonzero(glyphs[Box(box.x, span).slices])
+        part = Box(
+            Span(box.x.low + int(columns.min()), box.x.low + int(columns.max()) + 1),
+            Span(span.low + int(rows.min()), span.low + int(rows.max()) + 1),
+        )
+        parts.extend(_split_touching_lines(part, glyphs, glyph_height))
+    return parts
+
+
+def _crop_line(box: Box, ink: Pixels, *, is_vertical: bool) -> LineImage:
+    crop_box = Box(box.x.expand(3), box.y.expand(2))
+    return LineImage(box, ink[crop_box.slices].copy(), crop_box, is_vertical)

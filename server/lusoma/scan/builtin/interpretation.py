@@ -1,0 +1,45 @@
+"""Turns a recognised sheet into the classes of a week."""
+
+from dataclasses import replace
+
+from lusoma.scan.builtin.content.code_roles import assign_code_roles
+from lusoma.scan.builtin.content.courses import parse_columns, parse_courses
+from lusoma.scan.builtin.content.legend import read_legend
+from lusoma.scan.builtin.content.meetings import (
+    Meeting,
+    discard_noise,
+    merge_touching,
+    unify_labels,
+)
+from lusoma.scan.builtin.content.phrases import split_phrases
+from lusoma.scan.builtin.geometry import Direction
+from lusoma.scan.builtin.layout.grid import place_grid_cells
+from lusoma.scan.builtin.layout.listing import place_list_rows
+from lusoma.scan.builtin.layout.placement import Placement
+from lusoma.scan.builtin.layout.sheet import Sheet
+
+
+def interpret_sheet(sheet: Sheet) -> list[Meeting]:
+    """Read `sheet` in each layout, and keep the reading that fills the most time slots."""
+    layouts = [place_list_rows(sheet), *(place_grid_cells(sheet, item) for item in Direction)]
+    placements, meetings = max(
+        ((placements, _read_meetings(placements)) for placements in layouts),
+        key=lambda reading: len({(meeting.weekday, meeting.time) for meeting in reading[1]}),
+    )
+    placed_lines = {line for placement in placements for line in placement.cell.lines}
+    legend = read_legend(sheet, [line for line in sheet.lines if line not in placed_lines])
+    return merge_touching(
+        [replace(meeting, course=legend.complete_course(meeting.course)) for meeting in meetings]
+    )
+
+
+def _read_meetings(placements: list[Placement]) -> list[Meeting]:
+    cells = assign_code_roles([split_phrases(placement.cell.lines) for placement in placements])
+    meetings = []
+    for placement, phrases in zip(placements, cells, strict=True):
+        if {"code", "name"} & placement.columns.keys():
+            courses = parse_columns(placement.columns)
+        else:
+            courses = parse_courses(phrases, placement.cell.box.x.length)
+        meetings += [Meeting(placement.weekday, placement.time, course) for course in courses]
+    return discard_noise(unify_labels(meetings))

@@ -1,0 +1,107 @@
+"""Splits a region whose rules are missing, or too faint to find, into its cells."""
+
+from bisect import bisect
+from collections.abc import Sequence
+from itertools import pairwise
+
+import numpy as np
+
+from lusoma.scan.builtin.content.codes import find_codes
+from lusoma.scan.builtin.geometry import Box, Direction, Span
+from lusoma.scan.builtin.layout.clock_times import extract_time_range
+from lusoma.scan.builtin.layout.sheet import MIN_SIDE_COVERAGE, Cell, Sheet
+from lusoma.scan.builtin.layout.time_axis import TimeAxis
+from lusoma.scan.builtin.text import enclose_lines
+
+# A coloured block differs from the table by this much in hue or in brightness, in RGB levels.
+MIN_BLOCK_TINT = 14
+MIN_BLOCK_CONTRAST = 70
+
+
+def split_cell(cell: Cell, cuts: Sequence[int], direction: Direction) -> list[Cell]:
+    """Cut `cell` at the ascending positions `cuts`, and return the parts that hold text."""
+    span = cell.box.get_span(direction)
+    cuts = [cut for cut in cuts if span.low < cut < span.high]
+    parts = [
+        Cell(cell.box.replace_span(direction, Span(*ends)), [])
+        for ends in pairwise([span.low, *cuts, span.high])
+    ]
+    for line in cell.lines:
+        parts[bisect(cuts, line.box.get_span(direction).center)].lines.append(line)
+    return [part for part in parts if part.lines]
+
+
+def list_inner_boundaries(bands: Sequence[Span], span: Span) -> list[int]:
+    """Return the positions between those neighbouring `bands` that `span` covers."""
+    return [
+        (first.high + second.low) // 2
+        for first, second in pairwise(bands)
+        if span.is_aligned_with(first) and span.is_aligned_with(second)
+    ]
+
+
+def split_at_printed_times(cell: Cell, direction: Direction) -> list[Cell]:
+    """Split `cell` so that each part prints at most one time range."""
+    lines = sorted(cell.lines, key=lambda line: line.box.get_span(direction).center)
+    spans = [line.box.get_span(direction) for line in lines]
+    anchors = [index for index, line in enumerate(lines) if extract_time_range(line.text)[0]]
+    cuts = []
+    for first, second in pairwise(anchors):
+        gaps = {
+            index: Span(max(s.high for s in spans[:index]), min(s.low for s in spans[index:]))
+            for index in range(first + 1, second + 1)
+        }
+        widest = max(gaps.values(), key=lambda gap: gap.length)
+        # Evenly spaced blocks print their time on the same line as the first block does.
+        parallel = gaps.get(second - anchors[0], widest)
+        is_distinct = widest.length - parallel.length > lines[first].box.y.length / 2
+        if not spans[first].is_aligned_with(spans[second]):
+            cuts.append((widest if is_distinct else parallel).center)
+    return split_cell(cell, sorted(cuts), direction)
+
+
+def split_at_slots(
+    sheet: Sheet, cell: Cell, axis: TimeAxis, direction: Direction, table: Box
+) -> list[Cell]:
+    """Split `cell` at each slot boundary where a missing rule does not mean a merged cell."""
+    span = cell.box.get_span(direction)
+    boundaries = [
+        position
+        for position in list_inner_boundaries([slot.span for slot in axis.slots], span)
+        if not any(
+            line.box.get_span(direction).expand(-sheet.line_height / 4).contains(position)
+            for line in cell.lines
+        )
+    ]
+    if not boundaries:
+        return [cell]
+    parts = split_cell(cell, boundaries, direction)
+    if len(parts) > 1 and _are_separate_classes(parts, direction, sheet.line_height):
+        return parts
+    if _is_colored_block(sheet, cell.box, table):
+        return [cell]
+    across = direction.perpendicular
+    coverage = np.maximum(
+        sheet.measure_coverage(direction, axis.box.get_span(across)),
+        2 * sheet.measure_coverage(direction, table.get_span(across)),
+    )
+    margin = round(sheet.line_height / 2)
+    unruled = [
+        position
+        for position in boundaries
+        if coverage[max(0, position - margin) : position + margin].max() < MIN_SIDE_COVERAGE
+    ]
+    return split_cell(cell, unruled, direction)
+
+
+def _are_separate_classes(parts: list[Cell], direction: Direction, line_height: float) -> bool:
+    spans = [enclose_lines(part.lines).get_span(direction) for part in parts]
+    if any(second.low - first.high < line_height for first, second in pairwise(spans)):
+        return False
+    are_repeated = len({part.text for part in parts}) == 1
+    return are_repeated or all(find_codes(part.text) for part in parts)
+
+
+def _is_colored_block(sheet: Sheet, box: Box, table: Box) -> bool:
+    difference = sheet.measure_fill(box) - sheet.measure_fill(table)
+    return bool(np.ptp(difference) > MIN_BLOCK_TINT or abs(difference.mean()) > MIN_BLOCK_CONTRAST)

@@ -1,0 +1,151 @@
+"""Places the cells of a grid that has days on one axis, and times on the other or in its cells."""
+
+from collections.abc import Iterator
+from itertools import pairwise
+
+from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
+from lusoma.scan.builtin.layout.bands import find_bands
+from lusoma.scan.builtin.layout.cell_splitting import (
+    list_inner_boundaries,
+    split_at_printed_times,
+    split_at_slots,
+    split_cell,
+)
+from lusoma.scan.builtin.layout.clock_times import NOON, TimeRange, extract_time_range
+from lusoma.scan.builtin.layout.day_axis import DayAxis, find_day_axes
+from lusoma.scan.builtin.layout.placement import Placement
+from lusoma.scan.builtin.layout.sheet import Cell, Sheet
+from lusoma.scan.builtin.layout.time_axis import TimeAxis, build_time_axis
+from lusoma.scan.builtin.layout.time_labels import find_label_runs
+from lusoma.scan.builtin.text import enclose_lines
+
+# A cell of single letters over this many days spells a word such as LUNCH.
+MIN_BANNER_DAY_COUNT = 3
+
+
+def place_grid_cells(sheet: Sheet, day_direction: Direction) -> list[Placement]:
+    """Return the placements of each grid whose day labels run along `day_direction`."""
+    across = day_direction.perpendicular
+    axes = find_day_axes(sheet, day_direction)
+    limits = [axis.box.get_span(across).low for axis in axes] + [sheet.box.get_span(across).high]
+    return [
+        placement
+        for axis, ends in zip(axes, pairwise(limits), strict=True)
+        for placement in _Grid(sheet, axis, Span(*ends)).place_cells()
+    ]
+
+
+class _Grid:
+    def __init__(self, sheet: Sheet, day_axis: DayAxis, extent: Span) -> None:
+        """`extent` runs in the time direction, from the day labels to the next table."""
+        self._sheet = sheet
+        self._day_axis = day_axis
+        self._day_direction = day_axis.direction
+        self._time_direction = day_axis.direction.perpendicular
+        self._time_axes = self._find_time_axes(extent)
+        if self._time_axes:
+            extent = Span(extent.low, max(axis.extent.high for axis in self._time_axes))
+        self._day_bands = self._find_day_bands(extent)
+        self._box = Box(extent, extent).replace_span(
+            self._day_direction, enclose_spans(self._day_bands)
+        )
+
+    def place_cells(self) -> Iterator[Placement]:
+        if len(self._day_bands) == 1 and not self._time_axes:
+            return
+        headers = [self._day_axis.box, *(axis.box for axis in self._time_axes)]
+        if self._are_days_headings():
+            headers[:1] = [label.box for label in self._day_axis.labels]
+        lines = [
+            line
+            for line in self._sheet.lines
+            if self._box.contains_center(line.box)
+            and not any(header.contains_center(line.box) for header in headers)
+        ]
+        for region in self._sheet.group_cells(lines):
+            for weekday, cell in self._split_by_day(region):
+                for time, part in self._split_by_time(cell):
+                    yield Placement(weekday, time, part)
+
+    def _find_time_axes(self, extent: Span) -> list[TimeAxis]:
+        """Return the header of times, followed by any that is repeated between the days."""
+        days = self._day_axis.box.get_span(self._day_direction)
+        day_spans = [label.box.get_span(self._day_direction) for label in self._day_axis.labels]
+        axes = []
+        for run in find_label_runs(self._sheet, self._time_direction):
+            labels = [
+                label
+                for label in run
+                if extent.contains(label.box.get_span(self._time_direction).center)
+            ]
+            if len(labels) < 2:
+                continue
+            header = enclose_boxes(label.box for label in labels).get_span(self._day_direction)
+            is_beside_day = any(header.is_aligned_with(span) for span in day_spans)
+            if header.center > days.high or is_beside_day:
+                continue
+            body = enclose_spans((header, days))
+            if axis := build_time_axis(self._sheet, labels, self._time_direction, body):
+                axes.append(axis)
+        leading = [axis for axis in axes if self._get_position(axis.box) < days.low]
+        if not leading:
+            return []
+        first = max(leading, key=lambda axis: (len(axis.slots), self._get_position(axis.box)))
+        repeated = [
+            axis
+            for axis in axes
+            if axis not in leading and len(axis.slots) >= max(3, 0.7 * len(first.slots))
+        ]
+        return [first, *sorted(repeated, key=lambda axis: self._get_position(axis.box))]
+
+    def _get_position(self, box: Box) -> int:
+        return box.get_span(self._day_direction).center
+
+    def _are_days_headings(self) -> bool:
+        """Return whether each day label has a row to itself, above the rows of its classes."""
+        return self._day_direction is Direction.VERTICAL and all(
+            sum(row.contains(line.box.y.center) for line in self._sheet.lines) == 1
+            for row in (self._sheet.find_enclosure(label.box).y for label in self._day_axis.labels)
+        )
+
+    def _find_day_bands(self, extent: Span) -> list[Span]:
+        boxes = [label.box for label in self._day_axis.labels]
+        if self._are_days_headings():
+            limits = [box.y.low for box in boxes] + [self._sheet.box.y.high]
+            return [Span(*ends) for ends in pairwise(limits)]
+        return find_bands(self._sheet, boxes, self._day_direction, extent)
+
+    def _split_by_day(self, region: Cell) -> Iterator[tuple[int, Cell]]:
+        span = region.box.get_span(self._day_direction)
+        cuts = list_inner_boundaries(self._day_bands, span)
+        is_rotated = all(line.box.x.length < 1.5 * line.box.y.length for line in region.lines)
+        if len(cuts) + 1 >= MIN_BANNER_DAY_COUNT and is_rotated:
+            return
+        for cell in split_cell(region, cuts, self._day_direction):
+            position = self._get_position(enclose_lines(cell.lines))
+            for label, band in zip(self._day_axis.labels, self._day_bands, strict=True):
+                if band.contains(position):
+                    yield label.weekday, cell
+
+    def _split_by_time(self, cell: Cell) -> Iterator[tuple[TimeRange, Cell]]:
+        direction = self._time_direction
+        position = self._get_position(enclose_lines(cell.lines))
+        preceding = [axis for axis in self._time_axes if self._get_position(axis.box) < position]
+        axis = preceding[-1] if preceding else None
+        if extract_time_range(cell.text)[0]:
+            for block in split_at_printed_times(cell, direction):
+                for part in split_at_printed_times(block, direction.perpendicular):
+                    drawn = axis.get_time_range(part.box.get_span(direction)) if axis else None
+                    if printed := extract_time_range(part.text)[0]:
+                        yield _resolve_half_day(printed, drawn), part
+        elif axis:
+            for part in split_at_slots(self._sheet, cell, axis, direction, self._box):
+                if time := axis.get_time_range(part.box.get_span(direction)):
+                    yield time, part
+
+
+def _resolve_half_day(printed: TimeRange, drawn: TimeRange | None) -> TimeRange:
+    """Move `printed` to the evening when its cell is `drawn` there."""
+    if drawn and printed.end < NOON < drawn.start and printed.start + NOON < drawn.end:
+        return TimeRange(printed.start + NOON, printed.end + NOON)
+    return printed

@@ -1,0 +1,20 @@
+"""The result of layout analysis."""
+
+from dataclasses import dataclass, field
+from typing import Literal
+
+from lusoma.scan.builtin.layout.clock_times import TimeRange
+from lusoma.scan.builtin.layout.sheet import Cell
+
+ColumnKind = Literal["code", "name", "lecturer", "room", "day", "time", "other"]
+
+
+@dataclass(frozen=True)
+class Placement:
+    """A cell with the weekday and the time that its position gives it."""
+
+    weekday: int
+    time: TimeRange
+    cell: Cell
+    # The text of a list's row, by the kind of its column's heading.
+    columns: dict[ColumnKind, str] = field(default_factory=dict)

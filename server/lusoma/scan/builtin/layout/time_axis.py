@@ -1,0 +1,123 @@
+"""Maps positions along a run of time labels to times."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+from statistics import median, median_low
+
+from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
+from lusoma.scan.builtin.layout.bands import MIN_BODY_COVERAGE, find_bands, find_runs
+from lusoma.scan.builtin.layout.clock_times import MIDNIGHT, TimeRange
+from lusoma.scan.builtin.layout.sheet import Sheet
+from lusoma.scan.builtin.layout.time_labels import TimeLabel
+from lusoma.scan.builtin.layout.time_sequence import fit_ranges, fit_starts
+
+# A cell's edge within this share of a slot from the slot's edge is on it. Calendars, which label
+# only starts, draw blocks to scale; a grid of ranges does not.
+RANGE_SNAP_SHARE = 0.35
+CALENDAR_SNAP_SHARE = 0.13
+# An edge inside a slot is rounded to the first of these steps, in minutes, that is near enough.
+ROUNDING_STEPS = (30, 15, 10, 5)
+ROUNDING_TOLERANCE = 4
+
+
+@dataclass(frozen=True)
+class Slot:
+    span: Span
+    time: TimeRange
+
+
+@dataclass(frozen=True)
+class TimeAxis:
+    box: Box
+    slots: list[Slot]
+    snap_share: float
+
+    @property
+    def extent(self) -> Span:
+        return enclose_spans(slot.span for slot in self.slots)
+
+    def get_time_range(self, span: Span) -> TimeRange | None:
+        """Return the time that a cell covers when it extends over `span`."""
+        covered = [
+            slot
+            for slot in self.slots
+            if slot.span.measure_overlap(span)
+            > self.snap_share * min(slot.span.length, span.length)
+        ]
+        if not covered:
+            return None
+        if len(covered) == 1 and self.snap_share == RANGE_SNAP_SHARE:
+            return covered[0].time
+        time = TimeRange(
+            self._interpolate(covered[0], span.low), self._interpolate(covered[-1], span.high)
+        )
+        return time if time.duration > 0 else None
+
+    def _interpolate(self, slot: Slot, position: int) -> int:
+        share = (position - slot.span.low) / slot.span.length
+        if share < self.snap_share:
+            return slot.time.start
+        if share > 1 - self.snap_share:
+            return slot.time.end
+        minutes = slot.time.start + share * slot.time.duration
+        options = (step * round(minutes / step) for step in ROUNDING_STEPS)
+        return next(option for option in options if abs(option - minutes) <= ROUNDING_TOLERANCE)
+
+
+def build_time_axis(
+    sheet: Sheet, labels: Sequence[TimeLabel], direction: Direction, body: Span
+) -> TimeAxis | None:
+    """Return the axis of `labels`, or None when they form no sequence of times."""
+    boxes = [label.box for label in labels]
+    bands = find_bands(sheet, boxes, direction, body)
+    readings = [label.readings for label in labels]
+    if 2 * sum(label.is_range for label in labels) >= len(labels):
+        slots = [Slot(*pair) for pair in zip(bands, fit_ranges(readings), strict=False)]
+        slots, snap_share = _fill_gaps(slots), RANGE_SNAP_SHARE
+    else:
+        spans = [box.get_span(direction) for box in boxes]
+        ticks = _find_ticks(sheet, spans, direction, body) or [band.low for band in bands]
+        slots, snap_share = _connect_ticks(ticks, fit_starts(readings)), CALENDAR_SNAP_SHARE
+    slots = [slot for slot in slots if slot.span.length > 0 and slot.time.duration > 0]
+    return TimeAxis(enclose_boxes(boxes), slots, snap_share) if slots else None
+
+
+def _fill_gaps(slots: list[Slot]) -> list[Slot]:
+    """Add a slot wherever a full-width band between two `slots` has no readable label."""
+    filled = slots[:1]
+    for first, second in pairwise(slots):
+        gap = Span(first.span.high, second.span.low)
+        if gap.length > 0.6 * min(first.span.length, second.span.length):
+            filled.append(Slot(gap, TimeRange(first.time.end, second.time.start)))
+        filled.append(second)
+    return filled
+
+
+def _find_ticks(sheet: Sheet, labels: list[Span], direction: Direction, body: Span) -> list[int]:
+    """Return the position of the grid line at which each label's time begins, if most have one."""
+    if len(labels) < 2:
+        return []
+    pitch = median(second.center - first.center for first, second in pairwise(labels))
+    rules = find_runs(sheet.measure_coverage(direction, body) >= MIN_BODY_COVERAGE)
+    offsets = {}
+    for label in labels:
+        window = Span(round(label.center - 0.8 * pitch), label.center + label.length // 2)
+        if positions := [rule.center for rule in rules if window.contains(rule.center)]:
+            offsets[label] = positions[-1] - label.center
+    if 2 * len(offsets) < len(labels):
+        return []
+    usual_offset = median_low(offsets.values())
+    return [label.center + offsets.get(label, usual_offset) for label in labels]
+
+
+def _connect_ticks(ticks: list[int], starts: list[int]) -> list[Slot]:
+    if len(starts) < 2:
+        return []
+    ticks = [*ticks, 2 * ticks[-1] - ticks[-2]]
+    step = median_low(second - first for first, second in pairwise(starts))
+    starts = [*starts, min(starts[-1] + step, MIDNIGHT - 1)]
+    return [
+        Slot(Span(*positions), TimeRange(*times))
+        for positions, times in zip(pairwise(ticks), pairwise(starts), strict=True)
+    ]

@@ -1,0 +1,151 @@
+"""Fits an increasing sequence of time ranges to the readings of an axis's labels.
+
+Each label gets candidates from its own readings and from its neighbours'. Dynamic programming
+then picks the sequence that needs the fewest digit corrections and is the most regular.
+"""
+
+import re
+from collections.abc import Sequence
+from itertools import pairwise, product
+from statistics import mean, mode
+
+from rapidfuzz.distance import Levenshtein
+
+from lusoma.scan.builtin.layout.clock_times import (
+    EARLIEST_START,
+    MAX_DURATION,
+    MIDNIGHT,
+    MINUTES_PER_HOUR,
+    TimeRange,
+    parse_times,
+    resolve_range,
+)
+
+# One digit on which all readings agree outweighs an irregular duration with two irregular gaps.
+DIGIT_COST = 2.2
+IRREGULARITY_COST = 0.7
+OVERLAP_COST = 12.0
+# Per hour of a gap or of extra duration; it decides between am and pm.
+HOUR_COST = 0.9
+UNREAD_COST = 0.1
+# Labels this many positions away still propose candidates.
+NEIGHBOUR_RADIUS = 3
+
+Readings = Sequence[str]
+
+
+def fit_ranges(labels: Sequence[Readings]) -> list[TimeRange]:
+    """Return one range for each of `labels`, which print a start and an end; or none at all."""
+    parsed = [[times for text in label if len(times := parse_times(text)) > 1] for label in labels]
+    likely = [
+        [option for times in label if (option := resolve_range(*times[:2]))] for label in parsed
+    ]
+    possible = [
+        {
+            TimeRange(*ends)
+            for times in label
+            for ends in product(times[0].list_interpretations(), times[1].list_interpretations())
+        }
+        for label in parsed
+    ]
+    return _fit_sequence(labels, likely, possible)
+
+
+def fit_starts(labels: Sequence[Readings]) -> list[int]:
+    """Return one time for each of `labels`, which print only a start; or none at all."""
+    parsed = [
+        [time.list_interpretations() for text in label for time in parse_times(text)[:1]]
+        for label in labels
+    ]
+    likely = [[TimeRange(times[0], times[0]) for times in label] for label in parsed]
+    possible = [{TimeRange(time, time) for times in label for time in times} for label in parsed]
+    return [instant.start for instant in _fit_sequence(labels, likely, possible)]
+
+
+def _fit_sequence(
+    labels: Sequence[Readings], likely: list[list[TimeRange]], possible: list[set[TimeRange]]
+) -> list[TimeRange]:
+    if not any(likely):
+        return []
+    duration = mode(option.duration for options in likely for option in options)
+    gaps = [
+        second.start - first.end
+        for neighbours in pairwise(likely)
+        for first, second in product(*neighbours)
+        if second.start >= first.end and second != first
+    ]
+    gap = mode(gaps or [0])
+
+    def compute_transition_cost(previous: TimeRange, option: TimeRange) -> float:
+        if option.start < previous.end or option == previous:
+            return OVERLAP_COST
+        return _compute_deviation_cost(option.start - previous.end, gap)
+
+    paths: list[tuple[float, list[TimeRange]]] = [(0.0, [])]
+    for index, readings in enumerate(labels):
+        extended = []
+        for option in _propose_candidates(possible, index, duration, gap):
+            cost, path = min(
+                (cost + (compute_transition_cost(path[-1], option) if path else 0), path)
+                for cost, path in paths
+            )
+            cost += DIGIT_COST * _count_corrections(readings, option)
+            cost += _compute_deviation_cost(option.duration, duration)
+            cost += 0 if option in likely[index] else UNREAD_COST
+            extended.append((cost, [*path, option]))
+        if not extended:
+            return []
+        paths = extended
+    return min(paths)[1]
+
+
+def _compute_deviation_cost(minutes: int, usual_minutes: int) -> float:
+    if minutes == usual_minutes:
+        return 0
+    is_odd = minutes % 5 != usual_minutes % 5
+    excess_hours = max(0, minutes - usual_minutes) / MINUTES_PER_HOUR
+    return IRREGULARITY_COST + HOUR_COST * excess_hours + DIGIT_COST * is_odd
+
+
+def _propose_candidates(
+    possible: list[set[TimeRange]], index: int, duration: int, gap: int
+) -> list[TimeRange]:
+    starts = {option.start for option in possible[index]}
+    ends = {option.end for option in possible[index]}
+    if index > 0:
+        starts |= {option.end + gap for option in possible[index - 1]}
+    if index + 1 < len(possible):
+        ends |= {option.start - gap for option in possible[index + 1]}
+    regular_starts = starts | {end - duration for end in ends}
+    for other, options in enumerate(possible):
+        if abs(index - other) <= NEIGHBOUR_RADIUS or not possible[index]:
+            offset = (index - other) * (duration + gap)
+            regular_starts |= {option.start + offset for option in options}
+    candidates = {TimeRange(start, start + duration) for start in regular_starts}
+    if duration:
+        candidates |= {
+            TimeRange(start, end)
+            for start, end in product(starts, ends)
+            if 0 < end - start <= MAX_DURATION
+        }
+    return sorted(
+        item for item in candidates if item.start >= EARLIEST_START and item.end < MIDNIGHT
+    )
+
+
+def _count_corrections(readings: Readings, option: TimeRange) -> float:
+    """Return how many digits of `readings` are wrong if the label says `option`."""
+    ends = [option.start, option.end] if option.duration else [option.start]
+    spellings = ["".join(parts) for parts in product(*map(_list_spellings, ends))]
+    distances = [
+        min(Levenshtein.distance(digits, spelling) for spelling in spellings)
+        for text in readings
+        if (digits := re.sub(r"\D", "", text))
+    ]
+    return (min(distances) + mean(distances)) / 2 if distances else 0
+
+
+def _list_spellings(minutes: int) -> set[str]:
+    hour, minute = divmod(minutes, MINUTES_PER_HOUR)
+    hours = {f"{value:0{width}}" for value in (hour, hour % 12 or 12) for width in (1, 2)}
+    return {f"{text}{minute:02}" for text in hours} | (set() if minute else hours)

@@ -1,0 +1,73 @@
+"""Recognised text and its position on the page."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from lusoma.scan.builtin.geometry import Box, Span, enclose_boxes, enclose_spans
+
+# Tesseract's readings below this confidence are often wrong.
+RELIABLE_CONFIDENCE = 85
+
+
+@dataclass(frozen=True, slots=True)
+class Word:
+    text: str
+    x: Span
+    confidence: float
+
+
+@dataclass(frozen=True, slots=True)
+class TextLine:
+    words: tuple[Word, ...]
+    box: Box
+    # In pixels. It grows with both the size and the weight of the type.
+    stroke_width: float
+    # Results of further recognition passes over the same pixels.
+    alternatives: tuple[str, ...] = ()
+
+    @property
+    def text(self) -> str:
+        return " ".join(word.text for word in self.words)
+
+    @property
+    def confidence(self) -> float:
+        return compute_confidence(self.words)
+
+    @property
+    def is_reliable(self) -> bool:
+        return self.confidence >= RELIABLE_CONFIDENCE
+
+    def slice_words(self, start: int, stop: int) -> "TextLine":
+        words = self.words[start:stop]
+        box = Box(enclose_spans(word.x for word in words), self.box.y)
+        return TextLine(words, box, self.stroke_width)
+
+
+def compute_confidence(words: tuple[Word, ...]) -> float:
+    """Return the mean confidence per character, from 0 to 100."""
+    character_count = sum(len(word.text) for word in words)
+    return sum(word.confidence * len(word.text) for word in words) / max(character_count, 1)
+
+
+def group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
+    """Group `lines` that share a baseline, top to bottom and left to right."""
+    rows: list[list[TextLine]] = []
+    for line in sorted(lines, key=lambda line: line.box.y.center):
+        if rows and rows[-1][0].box.y.is_aligned_with(line.box.y):
+            rows[-1].append(line)
+        else:
+            rows.append([line])
+    return [sorted(row, key=lambda line: line.box.x.low) for row in rows]
+
+
+def sort_lines(lines: Iterable[TextLine]) -> list[TextLine]:
+    """Return `lines` in reading order."""
+    return [line for row in group_rows(lines) for line in row]
+
+
+def join_lines(lines: Iterable[TextLine]) -> str:
+    return " ".join(line.text for line in sort_lines(lines))
+
+
+def enclose_lines(lines: Iterable[TextLine]) -> Box:
+    return enclose_boxes(line.box for line in lines)
