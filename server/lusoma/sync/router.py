@@ -25,7 +25,7 @@ router.add_api_websocket_route("/sync/events", stream_events)
 async def pull_changes(
     caller: CurrentCaller, context: Context, since: Annotated[int, Query(ge=0, le=_MAX_CURSOR)] = 0
 ) -> Response:
-    await _enforce_rate_limit(context, caller)
+    _enforce_rate_limit(context, caller)
     page = await read_page(context.database, caller=caller, since=since)
     return build_pull_response(page, now=context.clock())
 
@@ -36,7 +36,7 @@ async def pull_changes(
 async def push_writes(
     body: PushRequest, caller: CurrentCaller, context: Context, tasks: BackgroundTasks
 ) -> Response:
-    await _enforce_rate_limit(context, caller)
+    _enforce_rate_limit(context, caller)
     async with context.database.begin() as connection:
         batch_result = await apply_batch(
             connection, user_id=caller.user_id, writes=body.writes, clock=context.clock
@@ -46,7 +46,7 @@ async def push_writes(
     return build_push_response(body.writes, batch_result)
 
 
-async def _enforce_rate_limit(context: AppContext, caller: Caller) -> None:
-    await context.rate_limiter.enforce_process_limit(
+def _enforce_rate_limit(context: AppContext, caller: Caller) -> None:
+    context.rate_limiter.enforce_process_limit(
         context.settings.sync_rate_limit, key=f"sync:{caller.user_id}"
     )
