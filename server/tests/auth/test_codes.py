@@ -34,7 +34,9 @@ async def test_email_case_and_spaces_name_the_same_account(client, mailer, devic
     assert other_device.user_id == device.user_id
 
 
-@pytest.mark.parametrize("email", ["", "student", "a@example.com\r\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email", ["", "student", "a@example.com\r\nBcc: b@example.com", "=?utf-8?q?other?=@example.com"]
+)
 async def test_request_rejects_invalid_address(client, email):
     response = await request_code(client, email=email)
 
