@@ -31,12 +31,16 @@ def build_database_url(database_name: str) -> str:
     return server_url.set(database=database_name).render_as_string(hide_password=False)
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+def create_database(database_url: str) -> None:
+    """Create the database if it is missing."""
     with _connect_to_server(database_url) as (connection, name):
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+def prepare_database(database_url: str) -> None:
+    create_database(database_url)
     migrate_database(database_url)
 
 

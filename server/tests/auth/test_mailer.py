@@ -1,44 +1,32 @@
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Message
 
 from dev.ports import find_free_port
+from dev.stack.smtp import run_smtp_server
 from lusoma.auth.mailer import MailDeliveryError, SmtpMailer
 
 
-class Inbox(Message):
-    def __init__(self):
-        super().__init__()
-        self.messages = []
-
-    def handle_message(self, message):
-        self.messages.append(message)
-
-
 @pytest.fixture
-def smtp_server():
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
+def inbox():
+    with run_smtp_server() as inbox:
+        yield inbox
 
 
 def create_mailer(settings, *, port, security):
     return SmtpMailer(settings.model_copy(update={"smtp_port": port, "smtp_security": security}))
 
 
-async def test_delivers_the_code(settings, smtp_server):
-    mailer = create_mailer(settings, port=smtp_server.port, security="none")
+async def test_delivers_the_code(settings, inbox):
+    mailer = create_mailer(settings, port=inbox.port, security="none")
 
     await mailer.send_code(email="student@example.com", code="048291")
 
-    [message] = smtp_server.handler.messages
+    [message] = inbox.messages
     assert message["To"] == "student@example.com"
     assert "048291" in message.get_payload()
 
 
-async def test_refuses_server_without_starttls(settings, smtp_server):
-    mailer = create_mailer(settings, port=smtp_server.port, security="starttls")
+async def test_refuses_server_without_starttls(settings, inbox):
+    mailer = create_mailer(settings, port=inbox.port, security="starttls")
 
     with pytest.raises(MailDeliveryError):
         await mailer.send_code(email="student@example.com", code="048291")
