@@ -1,5 +1,6 @@
 """Requests that many tests make."""
 
+import json
 from dataclasses import dataclass
 
 import httpx2
@@ -22,8 +23,13 @@ class Device:
     async def get(self, path, **options):
         return await self.client.get(path, headers=self.headers, **options)
 
-    async def post(self, path, **options):
-        return await self.client.post(path, headers=self.headers, **options)
+    async def post(self, path, *, headers=None, **options):
+        return await self.client.post(path, headers=self.headers | (headers or {}), **options)
+
+    async def post_unchecked_json(self, path, body):
+        """Send `body` even if it holds NaN or a lone surrogate, which the HTTP client refuses."""
+        headers = {"Content-Type": "application/json"}
+        return await self.post(path, content=json.dumps(body), headers=headers)
 
     async def push_writes(self, *writes):
         """Return the results, after checking the response against its declared schema."""

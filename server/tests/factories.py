@@ -98,6 +98,21 @@ def build_delete(write, *, updated_at):
     return _build_write(write["entity"], "delete", payload)
 
 
+def build_account_writes(user_id):
+    """Return writes that create one record of each entity and one tombstone."""
+    semester = build_upsert("semester")
+    return [
+        build_upsert("profile", id=user_id),
+        semester,
+        *(
+            build_upsert(entity, semesterId=semester["payload"]["id"])
+            for entity in ["classEntry", "courseResult", "exam", "deadline"]
+        ),
+        build_upsert("personalEvent"),
+        build_delete(build_upsert("personalEvent"), updated_at=UPDATED_AT),
+    ]
+
+
 def _build_write(entity, op, payload):
     return {
         "id": str(uuid4()),

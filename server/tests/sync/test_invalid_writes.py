@@ -1,4 +1,3 @@
-import json
 from uuid import uuid4
 
 import pytest
@@ -43,12 +42,9 @@ async def test_invalid_writes_are_rejected_alone(device, semester_id):
     ids=ascii,
 )
 async def test_out_of_range_field_is_rejected(device, semester_id, entity, fields):
-    # `json.dumps` escapes lone surrogates and allows NaN, which the HTTP client refuses.
-    body = json.dumps({"writes": [build_upsert(entity, semesterId=semester_id, **fields)]})
+    write = build_upsert(entity, semesterId=semester_id, **fields)
 
-    response = await device.client.post(
-        "/sync", content=body, headers=device.headers | {"Content-Type": "application/json"}
-    )
+    response = await device.post_unchecked_json("/sync", {"writes": [write]})
 
     assert response.json()["results"][0]["errorCode"] == "invalid_write"
 

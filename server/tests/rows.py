@@ -1,0 +1,18 @@
+"""Reads the database through the metadata, so that a new table is covered without an edit."""
+
+from sqlalchemy import select
+
+from lusoma.database import Base
+
+
+def read_all_rows(engine):
+    """Return the rows of each table by table name, in primary key order."""
+    with engine.connect() as connection:
+        return {
+            name: connection.execute(select(table).order_by(*table.primary_key)).all()
+            for name, table in Base.metadata.tables.items()
+        }
+
+
+def count_all_rows(engine):
+    return {name: len(rows) for name, rows in read_all_rows(engine).items()}
