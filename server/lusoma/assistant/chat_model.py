@@ -21,7 +21,7 @@ start runs past midnight. Deadlines are uncompleted and may be overdue.
 - Nothing is known after `rangeEndDate`. Say so when asked about a later date.
 - If data is missing, say what to add. If a course is unknown or ambiguous, ask which one is meant.
 - Reply briefly in plain text. Give course codes, and write dates like "Thursday 18 March". Write \
-times like "14:00" if `use24h` is true and like "2:00 PM" otherwise.
+times like "14:00" if `use24h` is true and like "2:00 pm" otherwise.
 - For any other topic, reply only: "Sorry, I can't answer that. {SCOPE_STATEMENT}."
 """
 

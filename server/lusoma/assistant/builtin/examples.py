@@ -16,25 +16,27 @@ from random import Random
 from typing import NamedTuple
 
 from lusoma.assistant.builtin.intents import Intent
-from lusoma.assistant.builtin.lexicon import DATA_DIRECTORY, WORDS_BY_CONCEPT
+from lusoma.assistant.builtin.lexicon import (
+    ANCHOR_WORDS,
+    CONCEPTS_BY_WORD,
+    DATA_DIRECTORY,
+    WORDS_BY_CONCEPT,
+)
 
 UNKNOWN = "{unknown}"
 
-_SAMPLES_PER_TEMPLATE = 10
-_SAMPLES_PER_ALTERNATIVE = 0.8
+_MIN_SAMPLE_COUNT = 12
 _SMALL_TALK_RATE = 0.3
 _UNKNOWN_COURSE_RATE = 0.25
-_INCIDENTAL_COURSE_RATE = 0.1
+_UNKNOWN_WORD_RATE = 0.15
+_INCIDENTAL_NAME_RATE = 0.25
+_COUNTEREXAMPLE_RATE = 0.1
 
 _INNERMOST_GROUP = re.compile(r"\(([^()]*)\)")
 _CONCEPT = re.compile(r"<(\w+)>")
 # A question with one of these words stays in scope when unknown words surround it.
-_ANCHOR_WORDS = frozenset({"gpa", "cgpa", "timetable", "semester", "{degree}", "free"}).union(
-    *(
-        WORDS_BY_CONCEPT[concept]
-        for concept in ("class", "exam", "deadline", "course", "lecturer", "teaches", "retake")
-    )
-)
+_ANCHOR = re.compile(rf"(?<!\S)(?:{'|'.join(map(re.escape, sorted(ANCHOR_WORDS)))})(?!\S)")
+_NAME_PLACEHOLDER = re.compile(r"\{(?:course|name|event|deadline)\}")
 
 
 class Example(NamedTuple):
@@ -43,20 +45,17 @@ class Example(NamedTuple):
 
 
 def generate_examples() -> list[Example]:
-    """Sample every template. The seed is fixed, so each process trains the same classifier."""
-    random = Random(0)
     small_talk = _read_templates(DATA_DIRECTORY / "small_talk.toml")
-    examples = []
-    for text, intent in _sample_templates(random):
-        if intent is Intent.OUT_OF_SCOPE:
-            text = _add_incidental_course(text, random)
-        elif _ANCHOR_WORDS.intersection(text.split()):
-            text = _add_noise(text, small_talk, random)
-        examples.append(Example(tuple(text.split()), intent))
-    return list(dict.fromkeys(examples))
+    return [
+        example
+        for path in sorted((DATA_DIRECTORY / "examples").glob("*.toml"))
+        for key, templates in _read_templates(path).items()
+        for template in templates
+        for example in _sample_template(template, Intent(key), small_talk)
+    ]
 
 
-def expand_template(template: str, random: Random) -> str:
+def _expand_template(template: str, random: Random) -> str:
     replacement_count = 1
     while replacement_count:
         template, replacement_count = _INNERMOST_GROUP.subn(
@@ -70,27 +69,48 @@ def _read_templates(path: Path) -> dict[str, list[str]]:
     return {key: lines.splitlines() for key, lines in sections.items()}
 
 
-def _sample_templates(random: Random) -> Iterator[tuple[str, Intent]]:
-    for path in sorted((DATA_DIRECTORY / "examples").glob("*.toml")):
-        for key, templates in _read_templates(path).items():
-            for template in templates:
-                extra_count = int(template.count("|") * _SAMPLES_PER_ALTERNATIVE)
-                for _ in range(_SAMPLES_PER_TEMPLATE + extra_count):
-                    yield expand_template(template, random), Intent(key)
+def _sample_template(
+    template: str, intent: Intent, small_talk: dict[str, list[str]]
+) -> Iterator[Example]:
+    # With this seed every process trains the same classifier, and an edit affects one template.
+    random = Random(template)
+    sample_count = _MIN_SAMPLE_COUNT + template.count("|") if re.search("[(<]", template) else 1
+    for _ in range(sample_count):
+        text = _expand_template(template, random)
+        if intent is Intent.OUT_OF_SCOPE:
+            text = _add_incidental_name(text, random)
+        elif _ANCHOR.search(text) and sample_count > 1:
+            if counterexample := _create_counterexample(text, random):
+                yield counterexample
+            text = _add_noise(text, small_talk, random)
+        yield Example(tuple(text.split()), intent)
+
+
+def _create_counterexample(text: str, random: Random) -> Example | None:
+    """Turn "when is my next exam" into "when is my next {unknown}", which is out of scope."""
+    tokens = tuple(_ANCHOR.sub(UNKNOWN, text).split())
+    has_other_evidence = _NAME_PLACEHOLDER.search(text) or CONCEPTS_BY_WORD.keys() & set(tokens)
+    if has_other_evidence or random.random() >= _COUNTEREXAMPLE_RATE:
+        return None
+    return Example(tokens, Intent.OUT_OF_SCOPE)
 
 
 def _add_noise(text: str, small_talk: dict[str, list[str]], random: Random) -> str:
+    if random.random() < _UNKNOWN_WORD_RATE:
+        tokens = text.split()
+        tokens.insert(random.randint(0, len(tokens)), UNKNOWN)
+        text = " ".join(tokens)
     if random.random() < _UNKNOWN_COURSE_RATE:
         text = text.replace("{course}", random.choice([UNKNOWN, f"{UNKNOWN} {UNKNOWN}"]))
     if random.random() < _SMALL_TALK_RATE:
-        text = f"{expand_template(random.choice(small_talk['prefixes']), random)} {text}"
+        text = f"{_expand_template(random.choice(small_talk['prefixes']), random)} {text}"
     if random.random() < _SMALL_TALK_RATE / 2:
-        text = f"{text} {expand_template(random.choice(small_talk['suffixes']), random)}"
+        text = f"{text} {_expand_template(random.choice(small_talk['suffixes']), random)}"
     return text
 
 
-def _add_incidental_course(text: str, random: Random) -> str:
+def _add_incidental_name(text: str, random: Random) -> str:
     """Imitate a word that matches a course by accident, as in "the probability of rain"."""
-    if text.count(UNKNOWN) > 1 and random.random() < _INCIDENTAL_COURSE_RATE:
-        return text.replace(UNKNOWN, "{course}", 1)
+    if text.count(UNKNOWN) > 1 and random.random() < _INCIDENTAL_NAME_RATE:
+        return text.replace(UNKNOWN, random.choice(["{course}", "{course}", "{event}"]), 1)
     return text

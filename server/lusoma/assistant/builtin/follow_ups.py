@@ -82,7 +82,7 @@ NO_EXCHANGE = Exchange(Query(Intent.OUT_OF_SCOPE))
 def resolve_follow_up(query: Query, previous: Exchange, snapshot: Snapshot) -> Query:
     """Return `query` with whatever it leaves unsaid taken from `previous`."""
     if query.intent is Intent.FOLLOW_UP:
-        return _repeat_with_new_entities(query, previous.query)
+        return _repeat_with_new_entities(query, previous.query, snapshot)
     if query.intent is Intent.PREVIOUS_SEMESTER:
         return _repeat_for_previous_semester(previous.query, snapshot)
     if query.intent is Intent.DETAIL:
@@ -93,8 +93,8 @@ def resolve_follow_up(query: Query, previous: Exchange, snapshot: Snapshot) -> Q
     return _inherit_entities(query, previous, snapshot)
 
 
-def _repeat_with_new_entities(query: Query, previous: Query) -> Query:
-    compatible_intents, default_intent = _get_intents_for_entities(query)
+def _repeat_with_new_entities(query: Query, previous: Query, snapshot: Snapshot) -> Query:
+    compatible_intents, default_intent = _get_intents_for_entities(query, snapshot)
     if previous.intent not in compatible_intents:
         return replace(query, intent=default_intent)
     if query.mentions:
@@ -102,16 +102,21 @@ def _repeat_with_new_entities(query: Query, previous: Query) -> Query:
     return replace(
         query,
         intent=previous.intent,
+        tokens=previous.tokens,
         mentions=previous.mentions,
         dates=query.dates or previous.dates,
         window=query.window or (previous.window if previous.dates else None),
     )
 
 
-def _get_intents_for_entities(query: Query) -> tuple[frozenset[Intent], Intent]:
+def _get_intents_for_entities(query: Query, snapshot: Snapshot) -> tuple[frozenset[Intent], Intent]:
     """Return the intents that can use the entities of `query`, and the one that they imply."""
     if query.get_mentions("course"):
-        return _COURSE_INTENTS, Intent.COURSE_SCHEDULE
+        codes = query.get_candidates("course")
+        if any(entry.course_code in codes for entry in snapshot.classes):
+            return _COURSE_INTENTS, Intent.COURSE_SCHEDULE
+        has_exam = any(exam.course_code in codes for exam in snapshot.exams)
+        return _COURSE_INTENTS, Intent.EXAMS if has_exam else Intent.RESULTS
     if query.get_mentions("event"):
         return frozenset(), Intent.PERSONAL_EVENTS
     if query.get_mentions("deadline"):
@@ -143,6 +148,9 @@ def _repeat_for_detail(query: Query, previous: Exchange, snapshot: Snapshot) -> 
             dates=query.dates or previous.query.dates,
         )
     mentions = query.mentions or _find_subject(previous, snapshot)
+    # With nothing to refer to, "what day is it?" asks for the date.
+    if not mentions and query.has_any_word("time", "day", "date"):
+        return Query(Intent.OUT_OF_SCOPE)
     return replace(query, intent=Intent.COURSE_SCHEDULE, mentions=mentions)
 
 

@@ -7,10 +7,12 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 _LEXICON = tomllib.loads((DATA_DIRECTORY / "lexicon.toml").read_text(encoding="utf-8"))
 
+ANCHOR_WORDS: frozenset[str] = frozenset(_LEXICON["anchors"].split())
 FILLERS: frozenset[str] = frozenset(_LEXICON["fillers"].split())
 KEYWORDS: frozenset[str] = frozenset(_LEXICON["keywords"].split())
 NEUTRAL_WORDS: frozenset[str] = frozenset(_LEXICON["neutral"].split())
 SUBJECTS: frozenset[str] = frozenset(_LEXICON["subjects"].split())
+TITLE_WORDS: frozenset[str] = frozenset(_LEXICON["title_words"].split())
 DICTIONARY_WORDS: frozenset[str] = frozenset(_LEXICON["dictionary"].split())
 
 STANDARD_FORMS: dict[str, str] = {

@@ -5,7 +5,7 @@ import unicodedata
 
 from lusoma.assistant.builtin.lexicon import FILLERS, STANDARD_FORMS
 
-_CONTRACTIONS = (
+_REWRITES = (
     (re.compile(r"\b(what|when|where|who|how|that|there|it)'s\b"), r"\1 is"),
     (re.compile(r"\bcan't\b"), "can not"),
     (re.compile(r"n't\b"), " not"),
@@ -15,6 +15,9 @@ _CONTRACTIONS = (
     (re.compile(r"'ll\b"), " will"),
     (re.compile(r"'d\b"), " would"),
     (re.compile(r"'s\b|\bo'?\s?clock\b"), ""),
+    (re.compile(r"\btime table\b"), "timetable"),
+    (re.compile(r"\bcourse works?\b"), "coursework"),
+    (re.compile(r"\bkick(?:s|ing|ed)? off\b"), "start"),
     (re.compile(r"&"), " and "),
     # Dotted abbreviations such as "p.m." and "g.p.a".
     (re.compile(r"(?<![a-z]{2})(?<=[a-z])\.(?=[a-z]\b)"), ""),
@@ -28,7 +31,7 @@ def tokenize_text(text: str) -> list[str]:
     """Split `text` into tokens. Letters and digits separate, so "CSC2201" equals "csc 2201"."""
     text = unicodedata.normalize("NFKD", text).casefold().replace("’", "'")
     text = "".join(character for character in text if not unicodedata.combining(character))
-    for pattern, replacement in _CONTRACTIONS:
+    for pattern, replacement in _REWRITES:
         text = pattern.sub(replacement, text)
     text = _WORD.sub(lambda match: STANDARD_FORMS.get(match[0], match[0]), text)
     return [token for token in _TOKEN.findall(text) if token not in FILLERS]

@@ -17,8 +17,10 @@ from lusoma.assistant.builtin.query import Mention, Query
 from lusoma.assistant.builtin.vocabulary import Vocabulary
 from lusoma.assistant.schemas import Snapshot
 
+# These name no part of the day.
+_GREETING = re.compile(r"\bgood (?:morning|afternoon|evening)\b|^morning$")
 # The examples write "on Friday in the morning" as one `{when}`, without its prepositions.
-_PREPOSITIONS = r"(?:\b(?:on|for|in|at|of|during|over|within|from|between|the) )*"
+_PREPOSITIONS = r"(?:\b(?:(?<!what is )on|for|4|in|at|of|during|over|within|from|between|the) )*"
 _WHEN_PHRASE = re.compile(rf"{_PREPOSITIONS}\{{when\}}(?: (?:and |or )?{_PREPOSITIONS}\{{when\}})*")
 _SEMESTER_PHRASE = re.compile(rf"(?:\b(?:in|for|of) my )?{_PREPOSITIONS}\{{semester\}}")
 
@@ -48,7 +50,8 @@ class QuestionParser:
         tokens, mentions = extract_mentions(
             tokenize_text(question), list_names(snapshot), self._vocabulary
         )
-        text, semester_indexes = extract_semesters(" ".join(tokens), snapshot)
+        text = _GREETING.sub("hello", " ".join(tokens))
+        text, semester_indexes = extract_semesters(text, snapshot)
         text, degree_class = extract_degree_class(text)
         date_extraction = extract_dates(expand_implied_today(text), snapshot)
         text, window = extract_window(date_extraction.masked_text, snapshot.now)

@@ -16,7 +16,7 @@ from lusoma.assistant.builtin.answers.occurrences import (
     select_earliest,
     sort_occurrences,
 )
-from lusoma.assistant.builtin.answers.periods import describe_range_end, resolve_period
+from lusoma.assistant.builtin.answers.periods import describe_range_end, resolve_period, select_next
 from lusoma.assistant.builtin.lexicon import WORDS_BY_CONCEPT
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot
@@ -43,24 +43,21 @@ def answer_agenda(query: Query, snapshot: Snapshot) -> str:
 
 def answer_next_item(query: Query, snapshot: Snapshot) -> str:
     require_schedule(snapshot)
-    upcoming = [item for item in list_commitments(snapshot) if item.start >= snapshot.now]
-    scope = describe_range_end(snapshot)
-    if query.dates:
-        period = resolve_period(query, snapshot)
-        upcoming, scope = period.filter_occurrences(upcoming), period.description
-    items = select_earliest(upcoming, query.skip_count)
-    if not items:
-        return f"You have nothing more scheduled {scope}."
+    items = select_next(
+        list_commitments(snapshot), query, snapshot, plural_noun="classes or events"
+    )
     heading = f"Next up, {describe_day(items[0].start.date(), snapshot)}"
     return format_agenda(heading, items, snapshot, by_day=False)
 
 
 def answer_following(query: Query, snapshot: Snapshot) -> str:
     """Answer what comes after the next class of the course that `query` mentions."""
+    if not query.mentions:
+        return answer_next_item(query, snapshot)
     classes = list_classes(select_entries(query, snapshot))
     if query.dates:
         classes = resolve_period(query, snapshot).filter_occurrences(classes)
-    if not query.mentions or not classes:
+    if not classes:
         return "After which class? Give me its course and day."
     reference = next((item for item in classes if item.end > snapshot.now), classes[0])
     later_items = [item for item in list_commitments(snapshot) if item.start > reference.start]
@@ -84,6 +81,8 @@ def answer_clashes(query: Query, snapshot: Snapshot) -> str:
     # A weekly clash is listed once, on its first date.
     first_dates: dict[str, str] = {}
     for pair in _find_overlaps(items, subjects):
+        if _is_exam_in_own_class(*pair) and not query.has_any_word(*WORDS_BY_CONCEPT["exam"]):
+            continue
         description = " overlaps ".join(describe_agenda_item(item, snapshot) for item in pair)
         first_dates.setdefault(description, format_date(pair[1].start.date(), snapshot))
         if len(first_dates) == _MAX_CLASH_COUNT:
@@ -102,6 +101,13 @@ def _is_clash_subject(item: Occurrence, query: Query, codes: list[str]) -> bool:
     if item.kind != "exam" and query.has_any_word(*WORDS_BY_CONCEPT["exam"]):
         return False
     return not codes or item.course_code in codes
+
+
+def _is_exam_in_own_class(first: Occurrence, second: Occurrence) -> bool:
+    return first.course_code == second.course_code and {first.kind, second.kind} == {
+        "class",
+        "exam",
+    }
 
 
 def _find_overlaps(

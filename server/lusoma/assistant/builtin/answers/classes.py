@@ -18,10 +18,11 @@ from lusoma.assistant.builtin.answers.occurrences import (
     format_agenda,
     list_classes,
     list_commitments,
+    qualify_noun,
     select_earliest,
     sum_durations,
 )
-from lusoma.assistant.builtin.answers.periods import WEEK_LENGTH, describe_range_end, resolve_period
+from lusoma.assistant.builtin.answers.periods import WEEK_LENGTH, resolve_period, select_next
 from lusoma.assistant.builtin.lexicon import WORDS_BY_CONCEPT
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot, SnapshotClass
@@ -53,17 +54,14 @@ def select_entries(query: Query, snapshot: Snapshot) -> list[SnapshotClass]:
 
 
 def answer_next_class(query: Query, snapshot: Snapshot) -> str:
-    upcoming = [item for item in _select_classes(query, snapshot) if item.start >= snapshot.now]
-    scope = f"{describe_range_end(snapshot)}. Add any that are missing in Timetable"
-    if query.dates:
-        period = resolve_period(query, snapshot)
-        upcoming, scope = period.filter_occurrences(upcoming), period.description
-    classes = select_earliest(upcoming, query.skip_count)
-    if not classes:
-        return f"You have no more classes {scope}."
+    classes = select_next(_select_classes(query, snapshot), query, snapshot, plural_noun="classes")
     start = classes[0].start
-    when = f"{describe_day(start.date(), snapshot)}, {describe_countdown(start, snapshot)}"
-    subject = "class is" if len(classes) == 1 else f"{len(classes)} classes start together"
+    when = describe_day(start.date(), snapshot)
+    if start.date() == snapshot.now.date() or query.has_any_word("how"):
+        when += f", {describe_countdown(start, snapshot)}"
+    subject = f"{qualify_noun('class', classes, query)} is"
+    if len(classes) > 1:
+        subject = f"{len(classes)} classes start together"
     heading = f"{'The following' if query.skip_count else 'Your next'} {subject} {when}"
     return format_list(heading, _describe_classes(classes, query, snapshot))
 
@@ -106,7 +104,8 @@ def answer_classes(query: Query, snapshot: Snapshot) -> str:
     classes = period.filter_occurrences(all_classes)
     if not classes:
         return f"You have no {'such ' if query.mentions else ''}classes {period.description}."
-    heading = f"You have {format_count(len(classes), 'class')} {period.description}"
+    noun = qualify_noun("class", classes, query)
+    heading = f"You have {format_count(len(classes), noun)} {period.description}"
     if query.has_any_word("hours", "long"):
         heading += f", {format_duration(sum_durations(classes))} in all"
     return format_agenda(heading, classes, snapshot, by_day=period.has_several_days)

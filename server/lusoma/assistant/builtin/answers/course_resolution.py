@@ -1,5 +1,6 @@
 """Settles which courses a query means, or asks the student."""
 
+import re
 from collections.abc import Collection, Iterable
 
 from lusoma.assistant.builtin.answers.errors import UnanswerableError
@@ -22,8 +23,10 @@ def resolve_courses(
     codes = []
     for mention in query.get_mentions("course"):
         if not mention.candidates:
+            is_code = re.fullmatch(r"[a-z]+ \d{3,}", mention.text)
+            name = mention.text.replace(" ", "").upper() if is_code else mention.text
             raise UnanswerableError(
-                f"I can't find a course called “{mention.text}”. Which course do you mean? "
+                f"I can't find a course called “{name}”. Which course do you mean? "
                 "Give me its code, or add it first."
             )
         preferred = [code for code in mention.candidates if code in preferred_codes]

@@ -12,6 +12,7 @@ from lusoma.assistant.builtin.answers.occurrences import (
     Occurrence,
     describe_occurrence,
     list_deadlines,
+    qualify_noun,
     select_earliest,
 )
 from lusoma.assistant.builtin.answers.periods import resolve_period
@@ -22,10 +23,10 @@ from lusoma.assistant.schemas import Snapshot
 def answer_deadlines(query: Query, snapshot: Snapshot) -> str:
     deadlines = _select_deadlines(query, snapshot)
     if not query.dates:
-        return _format_deadlines(_describe_count(deadlines), deadlines, snapshot)
+        return _format_deadlines(_describe_count(deadlines, query), deadlines, snapshot)
     # Unlike classes, deadlines can lie before today, so the dates are not limited first.
     if matches := [item for item in deadlines if item.start.date() in query.dates]:
-        heading = f"{_describe_count(matches)} {describe_dates(query.dates, snapshot)}"
+        heading = f"{_describe_count(matches, query)} {describe_dates(query.dates, snapshot)}"
         return _format_deadlines(heading, matches, snapshot, with_day=len(query.dates) > 1)
     reply = f"You have no deadlines {resolve_period(query, snapshot).description}."
     if query.mentions:
@@ -48,7 +49,7 @@ def answer_overdue_deadlines(query: Query, snapshot: Snapshot) -> str:
     overdue = [item for item in _select_deadlines(query, snapshot) if item.start < snapshot.now]
     if not overdue:
         return "You have no overdue deadlines."
-    return _format_deadlines(f"{_describe_count(overdue)} to catch up on", overdue, snapshot)
+    return _format_deadlines(f"{_describe_count(overdue, query)} to catch up on", overdue, snapshot)
 
 
 def _select_deadlines(query: Query, snapshot: Snapshot) -> list[Occurrence]:
@@ -65,8 +66,8 @@ def _select_deadlines(query: Query, snapshot: Snapshot) -> list[Occurrence]:
     return deadlines
 
 
-def _describe_count(deadlines: list[Occurrence]) -> str:
-    return f"You have {format_count(len(deadlines), 'deadline')}"
+def _describe_count(deadlines: list[Occurrence], query: Query) -> str:
+    return f"You have {format_count(len(deadlines), qualify_noun('deadline', deadlines, query))}"
 
 
 def _format_deadlines(

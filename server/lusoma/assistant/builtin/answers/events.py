@@ -4,10 +4,9 @@ from lusoma.assistant.builtin.answers.formatting import format_count, format_dur
 from lusoma.assistant.builtin.answers.occurrences import (
     describe_occurrence,
     list_events,
-    select_earliest,
     sum_durations,
 )
-from lusoma.assistant.builtin.answers.periods import WEEK_LENGTH, resolve_period
+from lusoma.assistant.builtin.answers.periods import WEEK_LENGTH, resolve_period, select_next
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot
 
@@ -37,10 +36,7 @@ def _answer_events(query: Query, snapshot: Snapshot, *, default_kind: str) -> st
     matches = period.filter_occurrences(events)
     has_period = bool(query.dates or query.window)
     if not has_period and (query.has_any_word("next") or not matches):
-        upcoming = [item for item in events if item.start >= snapshot.now]
-        matches = select_earliest(upcoming, query.skip_count)
-        if not matches:
-            return f"You have no more {noun}s coming up."
+        matches = select_next(events, query, snapshot, plural_noun=f"{noun}s")
         return format_list(
             f"Your next {noun}",
             (describe_occurrence(item, snapshot, with_day=True) for item in matches),

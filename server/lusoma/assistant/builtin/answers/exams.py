@@ -12,6 +12,7 @@ from lusoma.assistant.builtin.answers.occurrences import (
     Occurrence,
     describe_occurrence,
     list_exams,
+    qualify_noun,
     select_earliest,
 )
 from lusoma.assistant.builtin.answers.periods import describe_range_end, resolve_period
@@ -22,7 +23,7 @@ from lusoma.assistant.schemas import Snapshot
 def answer_exams(query: Query, snapshot: Snapshot) -> str:
     exams = _select_exams(query, snapshot)
     scope = resolve_period(query, snapshot).description if query.dates else "coming up"
-    heading = f"You have {format_count(len(exams), 'exam')} {scope}"
+    heading = f"You have {format_count(len(exams), qualify_noun('exam', exams, query))} {scope}"
     return _format_exams(heading, exams, query, snapshot, with_day=len(query.dates) != 1)
 
 
@@ -30,14 +31,15 @@ def answer_next_exam(query: Query, snapshot: Snapshot) -> str:
     exams = select_earliest(_select_exams(query, snapshot), query.skip_count)
     if not exams:
         return f"You have no more exams {describe_range_end(snapshot)}."
-    heading = "The exam after that" if query.skip_count else "Your next exam"
+    noun = qualify_noun("exam", exams, query)
+    heading = f"The {noun} after that" if query.skip_count else f"Your next {noun}"
     return _format_exams(heading, exams, query, snapshot)
 
 
 def answer_last_exam(query: Query, snapshot: Snapshot) -> str:
     exams = _select_exams(query, snapshot)
     last_exams = [exam for exam in exams if exam.start == exams[-1].start]
-    heading = f"Your last exam {describe_range_end(snapshot)}"
+    heading = f"Your last {qualify_noun('exam', exams, query)} {describe_range_end(snapshot)}"
     return _format_exams(heading, last_exams, query, snapshot)
 
 

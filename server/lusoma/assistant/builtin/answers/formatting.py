@@ -13,7 +13,7 @@ MAX_LIST_LENGTH = 30
 def format_time(value: time | datetime, snapshot: Snapshot) -> str:
     if snapshot.use24h:
         return f"{value:%H:%M}"
-    return f"{value.hour % 12 or 12}:{value:%M} {'AM' if value.hour < 12 else 'PM'}"
+    return f"{value.hour % 12 or 12}:{value:%M} {'am' if value.hour < 12 else 'pm'}"
 
 
 def format_time_range(start: time | datetime, end: time | datetime, snapshot: Snapshot) -> str:

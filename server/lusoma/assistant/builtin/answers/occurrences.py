@@ -14,7 +14,9 @@ from lusoma.assistant.builtin.answers.formatting import (
     format_list,
     format_time,
     format_time_range,
+    join_phrases,
 )
+from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot, SnapshotClass
 
 
@@ -102,6 +104,12 @@ def select_earliest(occurrences: Sequence[Occurrence], skip_count: int = 0) -> l
 
 def sum_durations(occurrences: Iterable[Occurrence]) -> timedelta:
     return sum((item.end - item.start for item in occurrences), timedelta())
+
+
+def qualify_noun(noun: str, occurrences: Iterable[Occurrence], query: Query) -> str:
+    """Return "CSC2201 class" for "class" when `query` selected `occurrences` by a name."""
+    codes = dict.fromkeys(item.course_code for item in occurrences if item.course_code)
+    return f"{join_phrases(codes, 'or')} {noun}" if query.mentions and codes else noun
 
 
 def describe_occurrence(item: Occurrence, snapshot: Snapshot, *, with_day: bool = False) -> str:

@@ -6,7 +6,7 @@ from datetime import date
 
 from lusoma.assistant.builtin.answers.errors import UnanswerableError
 from lusoma.assistant.builtin.answers.formatting import describe_dates, describe_window, format_date
-from lusoma.assistant.builtin.answers.occurrences import Occurrence
+from lusoma.assistant.builtin.answers.occurrences import Occurrence, select_earliest
 from lusoma.assistant.builtin.extraction.dates import list_dates
 from lusoma.assistant.builtin.extraction.times import get_rest_of_day
 from lusoma.assistant.builtin.query import Query, TimeWindow
@@ -67,6 +67,20 @@ def resolve_period(query: Query, snapshot: Snapshot, *, default_day_count: int =
     if requested_dates[-1] > snapshot.range_end_date:
         description += " (I can't see beyond that date)"
     return Period(dates, window, description)
+
+
+def select_next(
+    occurrences: Iterable[Occurrence], query: Query, snapshot: Snapshot, *, plural_noun: str
+) -> list[Occurrence]:
+    """Return the one or more `occurrences` that start next on the dates of `query`."""
+    upcoming = [item for item in occurrences if item.start >= snapshot.now]
+    scope = f"{describe_range_end(snapshot)}. Add any that are missing in Timetable"
+    if query.dates or (query.window and query.window.start < query.window.end):
+        period = resolve_period(query, snapshot)
+        upcoming, scope = period.filter_occurrences(upcoming), period.description
+    if earliest := select_earliest(upcoming, query.skip_count):
+        return earliest
+    raise UnanswerableError(f"You have no more {plural_noun} {scope}.")
 
 
 def describe_range_end(snapshot: Snapshot) -> str:

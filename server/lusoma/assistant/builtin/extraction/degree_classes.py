@@ -10,7 +10,7 @@ _PATTERNS: dict[DegreeClass, re.Pattern[str]] = {
     "Second Lower": re.compile(rf"\b(?:{_SECOND} lower|lower {_SECOND}|2[:.]2)(?: division)?\b"),
     "Pass": re.compile(r"\bpass (?:degree|class)\b|(?<=\ba )pass$"),
 }
-_FIRST = re.compile(r"\b(?:first|1 st(?= class)|(?<=\ba )1 st)\b")
+_FIRST = re.compile(r"\b(?:first|1 st(?= class| lecture| lesson| exam| paper)|(?<=\ba )1 st)\b")
 
 
 def extract_degree_class(text: str) -> tuple[str, DegreeClass | None]:

@@ -1,10 +1,12 @@
 """Finds the snapshot's names in a question, allowing for typos and abbreviations."""
 
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass, replace
+from enum import IntEnum, auto
 
-from rapidfuzz import fuzz, process
-from rapidfuzz.distance import Prefix
+from rapidfuzz import process
+from rapidfuzz.distance import OSA, Prefix
 
 from lusoma.assistant.builtin.extraction.names import (
     CONNECTORS,
@@ -12,15 +14,16 @@ from lusoma.assistant.builtin.extraction.names import (
     ROMAN_NUMERALS,
     Name,
 )
-from lusoma.assistant.builtin.lexicon import SUBJECTS
+from lusoma.assistant.builtin.lexicon import SUBJECTS, TITLE_WORDS
 from lusoma.assistant.builtin.query import Mention, MentionKind
 from lusoma.assistant.builtin.vocabulary import Vocabulary
 
-_EXACT_SIMILARITY = 100.0
-_MIN_SIMILARITY = 80.0
+_EXACT_SIMILARITY = 1.0
+_MIN_SIMILARITY = 0.77
 _MIN_FUZZY_LENGTH = 4
 _MIN_ABBREVIATION_LENGTH = 3
 _MIN_STEM_LENGTH = 7
+_MAX_CODE_PREFIX_LENGTH = 4
 
 _PLACEHOLDERS: dict[MentionKind, str] = {
     "course": "{course}",
@@ -31,16 +34,24 @@ _PLACEHOLDERS: dict[MentionKind, str] = {
 }
 
 
+class _Coverage(IntEnum):
+    PARTIAL = auto()
+    # A partial match beside a word that the name lacks.
+    CONTRADICTED = auto()
+    COMPLETE = auto()
+
+
 @dataclass(frozen=True)
 class _Span:
-    """The tokens from `start` up to `end`. `key` is None for a name that the snapshot lacks."""
+    """The tokens from `start` up to `end`. `keys` is empty for a name that the snapshot lacks."""
 
     start: int
     end: int
     kind: MentionKind
-    key: str | None
-    # Matched word count, total similarity, and whether the whole name matched.
-    rank: tuple[int, float, bool]
+    keys: tuple[str, ...] = ()
+    # The sum over the matched words.
+    similarity: float = 0
+    coverage: _Coverage = _Coverage.CONTRADICTED
 
 
 def extract_mentions(
@@ -48,24 +59,43 @@ def extract_mentions(
 ) -> tuple[list[str], list[Mention]]:
     """Return `tokens`, spell-corrected and with a placeholder for each name, and the mentions."""
     matcher = _Matcher(tokens, names, vocabulary)
-    spans = sorted(matcher.find_spans(), key=lambda span: span.rank, reverse=True)
-    selected: list[_Span] = []
-    for span in spans:
-        if all(span.end <= other.start or other.end <= span.start for other in selected):
-            selected.append(span)
-
+    spans = _merge_adjacent_courses(_select_spans(matcher.find_spans()))
     masked_tokens = list(matcher.corrected_tokens)
-    mentions: list[Mention] = []
-    for best in sorted(selected, key=lambda span: span.start, reverse=True):
-        keys = [
-            span.key
-            for span in spans
-            if span.key and (span.start, span.kind, span.rank) == (best.start, best.kind, best.rank)
-        ]
-        text = " ".join(tokens[best.start : best.end])
-        mentions.insert(0, Mention(best.kind, text, tuple(dict.fromkeys(keys))))
-        masked_tokens[best.start : best.end] = [_PLACEHOLDERS[best.kind]]
+    for span in reversed(spans):
+        masked_tokens[span.start : span.end] = [_PLACEHOLDERS[span.kind]]
+    mentions = [
+        Mention(span.kind, " ".join(tokens[span.start : span.end]), span.keys) for span in spans
+    ]
     return masked_tokens, mentions
+
+
+def _select_spans(spans: Iterable[_Span]) -> list[_Span]:
+    """Keep the best of the overlapping `spans`, with the keys of all that tie with it."""
+    keys_by_span: defaultdict[_Span, list[str]] = defaultdict(list)
+    for span in spans:
+        keys_by_span[replace(span, keys=())] += span.keys
+    selected: list[_Span] = []
+    for span in sorted(keys_by_span, key=lambda span: (-span.similarity, -span.coverage)):
+        if all(span.end <= other.start or other.end <= span.start for other in selected):
+            selected.append(replace(span, keys=tuple(dict.fromkeys(keys_by_span[span]))))
+    return sorted(selected, key=lambda span: span.start)
+
+
+def _merge_adjacent_courses(spans: list[_Span]) -> list[_Span]:
+    """Read "numerical methods" as one course, not as Numerical Analysis and Research Methods."""
+    merged = spans[:1]
+    for span in spans[1:]:
+        previous = merged[-1]
+        is_one_name = previous.end == span.start and all(
+            part.kind == "course" and part.coverage is not _Coverage.COMPLETE
+            for part in (previous, span)
+        )
+        if is_one_name:
+            shared_keys = tuple(key for key in previous.keys if key in span.keys)
+            merged[-1] = replace(previous, end=span.end, keys=shared_keys)
+        else:
+            merged.append(span)
+    return merged
 
 
 class _Matcher:
@@ -101,7 +131,10 @@ class _Matcher:
             if len(token) >= _MIN_FUZZY_LENGTH and token not in SUBJECTS:
                 exact_forms |= {f"{token}s", token.removesuffix("s")}
                 for word, score, _ in process.extract_iter(
-                    token, name_words, scorer=fuzz.ratio, score_cutoff=_MIN_SIMILARITY
+                    token,
+                    name_words,
+                    scorer=OSA.normalized_similarity,
+                    score_cutoff=_MIN_SIMILARITY,
                 ):
                     if word[0] == token[0] or len(token) >= _MIN_STEM_LENGTH:
                         scores[word] = score
@@ -124,16 +157,20 @@ class _Matcher:
         is_complete = not remaining_words
         if not scores or not self._is_distinctive(name, start, end, is_complete):
             return None
-        rank = (len(scores), sum(scores), is_complete)
         if name.kind == "lecturer" and start and self._tokens[start - 1] in HONORIFICS:
             start -= 1
-        if name.kind == "course" and not is_complete and len(scores) == 1:
+        if name.kind == "course" and not is_complete:
             # "Quantum computing" and "Calculus II" are not "Cloud Computing" and "Calculus I".
-            if self._is_unknown(start - 1) and name.words[0] in remaining_words:
-                return _Span(start - 1, end, "course", None, rank)
-            if self._is_unknown(end) or self._is_other_number(end, remaining_words):
-                return _Span(start, end + 1, "course", None, rank)
-        return _Span(start, end, name.kind, name.key, rank)
+            is_single_word = len(scores) == 1
+            if is_single_word and self._is_unknown(start - 1) and name.words[0] in remaining_words:
+                return _Span(start - 1, end, "course", similarity=sum(scores))
+            is_other_name = (
+                is_single_word and self._is_unknown(end) and name.words[-1] in remaining_words
+            )
+            if is_other_name or self._is_other_number(end, remaining_words):
+                return _Span(start, end + 1, "course", similarity=sum(scores))
+        coverage = _Coverage.COMPLETE if is_complete else _Coverage.PARTIAL
+        return _Span(start, end, name.kind, (name.key,), sum(scores), coverage)
 
     def _is_distinctive(self, name: Name, start: int, end: int, is_complete: bool) -> bool:
         """Whether the span is more than common words that `name` happens to contain."""
@@ -145,7 +182,9 @@ class _Matcher:
         if name.kind == "room" and not is_complete:
             return False
         return any(
-            not self._vocabulary.is_domain_word(token) or _is_course_number(token)
+            not self._vocabulary.is_domain_word(token)
+            or token in TITLE_WORDS
+            or _is_course_number(token)
             for token in self._tokens[start:end]
         )
 
@@ -153,14 +192,14 @@ class _Matcher:
         """Match a course code, subject or lecturer by its form. Any name match outranks it."""
         token = self._tokens[start]
         next_token = self._tokens[start + 1] if start + 1 < len(self._tokens) else ""
-        rank = (0, 0.0, False)
-        is_code_prefix = len(token) <= 4 and not self._vocabulary.is_domain_word(token)
+        is_word = self._vocabulary.is_listed_word(token) and token not in SUBJECTS
+        is_code_prefix = token.isalpha() and len(token) <= _MAX_CODE_PREFIX_LENGTH and not is_word
         if is_code_prefix and _is_course_number(next_token):
-            return _Span(start, start + 2, "course", None, rank)
+            return _Span(start, start + 2, "course")
         if token in SUBJECTS:
-            return _Span(start - self._is_unknown(start - 1), start + 1, "course", None, rank)
+            return _Span(start - self._is_unknown(start - 1), start + 1, "course")
         if token in HONORIFICS and self._is_unknown(start + 1):
-            return _Span(start, start + 2, "lecturer", None, rank)
+            return _Span(start, start + 2, "lecturer")
         return None
 
     def _is_unknown(self, index: int) -> bool:

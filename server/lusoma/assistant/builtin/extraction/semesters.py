@@ -41,7 +41,8 @@ def extract_semesters(text: str, snapshot: Snapshot) -> tuple[str, tuple[int, ..
             indexes.add(index)
             text = text.replace(name, "{semester}")
     for match in _NUMBERED.finditer(text):
-        indexes.update(_find_numbered(_parse_position(match[0]), positions))
+        is_ordinal = text[: match.start()].endswith("my ") and match[0].endswith("semester")
+        indexes.update(_find_numbered(_parse_position(match[0]), positions, is_ordinal))
     for match in _RELATIVE.finditer(text):
         indexes.update(_find_relative(match[1], match[2], positions, snapshot))
 
@@ -75,13 +76,13 @@ def _get_position(name: str, index: int) -> _Position:
     return _Position(year or index // _SEMESTERS_PER_YEAR + 1, term)
 
 
-def _find_numbered(requested: _Position, positions: list[_Position]) -> list[int]:
+def _find_numbered(requested: _Position, positions: list[_Position], is_ordinal: bool) -> list[int]:
     indexes = [
         index
         for index, position in enumerate(positions)
         if requested.year in (None, position.year) and requested.term in (None, position.term)
     ]
-    if indexes or requested.year:
+    if requested.year or (indexes and not is_ordinal):
         return indexes
     # "My third semester" counts from the start of the programme.
     return [index for index in range(len(positions)) if index + 1 == requested.term]

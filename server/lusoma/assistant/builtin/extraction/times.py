@@ -32,7 +32,7 @@ _LAST_IMPLIED_PM_HOUR = 6
 _HOUR = r"(?:2[0-3]|[01]?\d|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)"
 _CLOCK = rf"(?:{_HOUR}(?:[:.]?[0-5]\d)?(?: (?:am(?! i\b)|pm|hours|hrs))?|noon|midday|midnight)"
 _CLOCK_PARTS = re.compile(rf"({_HOUR})(?:[:.]?([0-5]\d))?(?: (\w+))?")
-_DAY_PART = re.compile(rf"\b(?:early |late )?({'|'.join(_DAY_PARTS)})\b")
+_DAY_PART = re.compile(rf"\b(?:early |late )?({'|'.join(_DAY_PARTS)})(?: hours)?\b")
 _RANGE = re.compile(
     rf"(?<!\S)(?:(?:between|from) ({_CLOCK})(?: and | until | )|(?:between |from )?({_CLOCK})"
     rf"(?:-| to |(?<=m) ))({_CLOCK})(?!\S)"
