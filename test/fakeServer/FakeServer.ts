@@ -14,6 +14,7 @@ import { FakeSocket } from './FakeSocket';
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_BATCH_SIZE = 200;
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 type SignInCode = { code: string; attemptCount: number; expiresAtMs: number };
 
@@ -23,6 +24,10 @@ function createJsonResponse<T>(body: T, status = 200): Response {
 
 export function createErrorResponse(status: number, code: string): Response {
   return createJsonResponse<ErrorBody>({ code, message: code }, status);
+}
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
 }
 
 /** An in-memory implementation of the API. The contract suite holds it to the real server. */
@@ -36,7 +41,10 @@ export class FakeServer {
   private readonly accountsByToken = new Map<string, FakeAccount>();
   private readonly sockets: FakeSocket[] = [];
 
-  constructor(private readonly clock: Clock = { now: () => new Date() }) {}
+  constructor(
+    private readonly clock: Clock = { now: () => new Date() },
+    private readonly createUserId: () => string = randomUUID
+  ) {}
 
   getCode(email: string): string | undefined {
     return this.codesByEmail.get(email)?.code;
@@ -45,14 +53,17 @@ export class FakeServer {
   /** Returns the account of `email`, and creates it if there is none. */
   getAccount(email: string): FakeAccount {
     const existing = this.accountsByEmail.get(email);
-    const account = existing && !existing.isDeleted ? existing : new FakeAccount(randomUUID());
+    if (existing && !existing.isDeleted) return existing;
+    const account = new FakeAccount(this.createUserId());
     this.accountsByEmail.set(email, account);
     return account;
   }
 
   revokeToken(token: string): void {
     this.accountsByToken.delete(token);
-    this.announceCursors();
+    for (const socket of this.listOpenSockets()) {
+      if (socket.token === token) socket.close();
+    }
   }
 
   listOpenSockets(): FakeSocket[] {
@@ -60,7 +71,7 @@ export class FakeServer {
   }
 
   createSocket(): FakeSocket {
-    const socket = new FakeSocket(() => this.announceCursor(socket));
+    const socket = new FakeSocket(() => this.sendCursor(socket));
     this.sockets.push(socket);
     if (!this.areSocketsAvailable) socket.close();
     return socket;
@@ -69,6 +80,7 @@ export class FakeServer {
   async handleRequest(request: Request): Promise<Response> {
     const { pathname, searchParams } = new URL(request.url);
     const route = `${request.method} ${pathname}`;
+    if (route === 'GET /health') return createJsonResponse({ status: 'ok' });
     if (route === 'POST /auth/otp/request') return this.requestCode(await request.json());
     if (route === 'POST /auth/otp/verify') return this.verifyCode(await request.json());
 
@@ -93,7 +105,7 @@ export class FakeServer {
           : createErrorResponse(422, 'unreadable_image');
       case 'POST /account/deletion':
         account.isDeleted = true;
-        this.announceCursors();
+        this.announceChange(account);
         return new Response(null, { status: 202 });
       default:
         return createErrorResponse(404, 'not_found');
@@ -101,7 +113,8 @@ export class FakeServer {
   }
 
   private requestCode({ email }: { email: string }): Response {
-    this.codesByEmail.set(email.trim().toLowerCase(), {
+    if (!EMAIL_PATTERN.test(email.trim())) return createErrorResponse(422, 'invalid_request');
+    this.codesByEmail.set(normalizeEmail(email), {
       code: String(randomInt(1_000_000)).padStart(6, '0'),
       attemptCount: 0,
       expiresAtMs: this.clock.now().getTime() + CODE_LIFETIME_MS
@@ -110,7 +123,7 @@ export class FakeServer {
   }
 
   private verifyCode(body: { email: string; code: string }): Response {
-    const email = body.email.trim().toLowerCase();
+    const email = normalizeEmail(body.email);
     const stored = this.codesByEmail.get(email);
     if (!stored || stored.expiresAtMs <= this.clock.now().getTime()) {
       return createErrorResponse(400, 'otp_expired');
@@ -139,8 +152,9 @@ export class FakeServer {
 
   private pushWrites(account: FakeAccount, { writes }: { writes: PendingWrite[] }): Response {
     if (writes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'invalid_request');
+    const previousRevision = account.revision;
     const results = account.applyWrites(writes, this.clock.now());
-    this.announceCursors();
+    if (account.revision > previousRevision) this.announceChange(account);
     return createJsonResponse({ results });
   }
 
@@ -149,12 +163,13 @@ export class FakeServer {
     return createJsonResponse({ reply: `Reply to ${request.question}` });
   }
 
-  private announceCursors(): void {
-    this.listOpenSockets().forEach((socket) => this.announceCursor(socket));
+  private announceChange(account: FakeAccount): void {
+    for (const socket of this.listOpenSockets()) {
+      if (this.accountsByToken.get(socket.token) === account) this.sendCursor(socket);
+    }
   }
 
-  private announceCursor(socket: FakeSocket): void {
-    if (socket.token === null) return;
+  private sendCursor(socket: FakeSocket): void {
     const account = this.accountsByToken.get(socket.token);
     if (account && !account.isDeleted) socket.deliverCursor(account.revision);
     else socket.close();
