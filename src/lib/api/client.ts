@@ -48,6 +48,15 @@ function buildHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
 
+function parseCursor(message: string): number | null {
+  try {
+    const { cursor } = JSON.parse(message);
+    return typeof cursor === 'number' ? cursor : null;
+  } catch {
+    return null;
+  }
+}
+
 export function createApiClient(baseUrl: string, transport = NETWORK_TRANSPORT): ApiClient {
   const http = createClient<paths>({ baseUrl, fetch: transport.fetch });
   const socketUrl = `${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/sync/events`;
@@ -92,7 +101,7 @@ export function createApiClient(baseUrl: string, transport = NETWORK_TRANSPORT):
       const { results } = await sendRequest((signal) => http.POST('/sync', { ...init, signal }), {
         timeoutMs: DEFAULT_TIMEOUT_MS,
         signal,
-        isExpected: ({ data }) => data?.results?.length === writes.length
+        isExpected: ({ data }) => writes.every(({ id }, index) => data?.results?.[index]?.id === id)
       });
       return results;
     },
@@ -100,7 +109,10 @@ export function createApiClient(baseUrl: string, transport = NETWORK_TRANSPORT):
     openEventSocket(token, { onCursor, onClose }) {
       const socket = transport.createSocket(socketUrl);
       socket.onopen = () => socket.send(JSON.stringify({ token }));
-      socket.onmessage = ({ data }) => onCursor(JSON.parse(data).cursor);
+      socket.onmessage = ({ data }) => {
+        const cursor = parseCursor(data);
+        if (cursor !== null) onCursor(cursor);
+      };
       socket.onclose = onClose;
       return () => {
         socket.onopen = socket.onmessage = socket.onclose = null;

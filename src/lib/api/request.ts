@@ -10,6 +10,20 @@ type RequestOptions<T> = {
   isExpected: (result: FetchResult<T>) => boolean;
 };
 
+/**
+ * Resolves with null when the request fails or `signal` aborts. It does not rely on `fetch` to
+ * reject: on Android, Expo's `response.text()` never settles if the body is interrupted.
+ */
+function fetchUntilAborted<T>(
+  fetchResult: (signal: AbortSignal) => Promise<T>,
+  signal: AbortSignal
+): Promise<T | null> {
+  return new Promise((resolve) => {
+    signal.addEventListener('abort', () => resolve(null));
+    fetchResult(signal).then(resolve, () => resolve(null));
+  });
+}
+
 /** Resolves with the response body, or rejects with an `ApiError` or a `ConnectionError`. */
 export async function sendRequest<T>(
   fetchResult: (signal: AbortSignal) => Promise<FetchResult<T>>,
@@ -19,9 +33,8 @@ export async function sendRequest<T>(
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
   signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
 
-  const result = await fetchResult(controller.signal).catch(() => null);
+  const result = signal?.aborted ? null : await fetchUntilAborted(fetchResult, controller.signal);
   clearTimeout(timer);
   signal?.removeEventListener('abort', abortRequest);
 
@@ -32,7 +45,8 @@ export async function sendRequest<T>(
   const { data, error, response } = result;
   if (response.ok && isExpected(result)) return data as T;
   if (typeof error?.code === 'string' && typeof error.message === 'string') {
-    throw new ApiError(response.status, error.code, Number(response.headers.get('Retry-After')));
+    const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
+    throw new ApiError(response.status, error.code, retryAfterSeconds);
   }
   throw new ConnectionError(`The response with status ${response.status} is not from the API`);
 }
