@@ -1,9 +1,10 @@
-import type { ApiError } from '../lib/api/errors';
+import { ApiError } from '../lib/api/errors';
 import { Mutex } from '../lib/mutex';
 import { createObservable } from '../lib/observable';
 import { readJson, writeJson } from '../services/jsonStorage';
 import type { Services } from '../services/types';
 import { Replica } from './Replica';
+import { ReplicaStorage } from './ReplicaStorage';
 import { SyncEngine } from './SyncEngine';
 
 const IDENTITY_KEY = 'v1/identity';
@@ -25,6 +26,16 @@ type Dependencies = Pick<
   'api' | 'clock' | 'createId' | 'storage' | 'tokenStorage' | 'isConnected' | 'isForeground'
 >;
 
+function getSignOutReason({ code }: ApiError): SignOutReason {
+  return code === 'account_deleted' ? 'deleted' : 'expired';
+}
+
+/** An address gets a new user id only after its previous account is deleted. */
+function isReplacedAccount(previous: Identity, current: Identity): boolean {
+  const isSameEmail = previous.email.trim().toLowerCase() === current.email.trim().toLowerCase();
+  return isSameEmail && previous.userId !== current.userId;
+}
+
 /** Owns the signed-in account: its token, its replica and its sync engine. */
 export class SessionManager {
   readonly session = createObservable<Session>({ status: 'loading' });
@@ -35,26 +46,30 @@ export class SessionManager {
   /** Opens the stored account from the cache, without waiting for the network. */
   restoreSession(): Promise<void> {
     return this.runTransition(async () => {
-      const { storage, tokenStorage } = this.dependencies;
-      const [identity, token] = await Promise.all([
-        readJson<Identity | null>(storage, IDENTITY_KEY, null),
-        tokenStorage.loadToken()
-      ]);
+      const { tokenStorage } = this.dependencies;
+      const [identity, token] = await Promise.all([this.readIdentity(), tokenStorage.loadToken()]);
       if (identity && token) return this.openAccount(identity, token);
       // The iOS keychain survives a reinstall, so a token without an identity is stale.
       if (token) await tokenStorage.deleteToken();
-      this.session.setValue({ status: 'signedOut', reason: null, email: '' });
+      const reason = identity ? 'expired' : null;
+      this.session.setValue({ status: 'signedOut', reason, email: identity?.email ?? '' });
     });
   }
 
   async signIn(email: string, code: string): Promise<void> {
     const { api, storage, tokenStorage } = this.dependencies;
     const { token, userId } = await api.verifyCode(email, code);
+    const identity = { userId, email };
     await this.mutex.runExclusive(async () => {
-      // The token is stored last and deleted first, so it is never beside another identity.
-      await writeJson(storage, IDENTITY_KEY, { userId, email });
+      const previous = await this.readIdentity();
+      if (previous && isReplacedAccount(previous, identity)) {
+        await new ReplicaStorage(storage, previous.userId).deleteAll();
+      }
+      // The token is deleted first and stored last, so it is never beside another identity.
+      await tokenStorage.deleteToken();
+      await writeJson(storage, IDENTITY_KEY, identity);
       await tokenStorage.saveToken(token);
-      await this.openAccount({ userId, email }, token);
+      await this.openAccount(identity, token);
     });
   }
 
@@ -66,9 +81,17 @@ export class SessionManager {
     return this.closeAccount(account, null);
   }
 
-  /** Rejects, with local data intact, unless the server accepts the request. */
+  /** Rejects, with local data intact, unless the server confirms the deletion. */
   async deleteAccount(account: Account): Promise<void> {
-    await this.dependencies.api.requestDeletion(account);
+    try {
+      await this.dependencies.api.requestDeletion(account);
+    } catch (error) {
+      const isUnauthorized = error instanceof ApiError && error.status === 401;
+      const reason = isUnauthorized ? getSignOutReason(error) : null;
+      if (reason === 'expired') await this.closeAccount(account, reason);
+      // A retry after a lost response finds the account already deleted.
+      if (reason !== 'deleted') throw error;
+    }
     await this.closeAccount(account, 'deleted');
   }
 
@@ -81,10 +104,19 @@ export class SessionManager {
     return session.status === 'signedIn' ? session.account : null;
   }
 
+  private readIdentity(): Promise<Identity | null> {
+    return readJson<Identity | null>(this.dependencies.storage, IDENTITY_KEY, null);
+  }
+
   private async openAccount(identity: Identity, token: string): Promise<void> {
+    // Two open replicas of one account would overwrite each other's queue.
+    const previous = this.getAccount();
+    previous?.engine.stop();
+    await previous?.replica.close();
+
     const replica = await Replica.open(identity.userId, this.dependencies);
-    const onUnauthorized = ({ code }: ApiError) => {
-      void this.closeAccount(account, code === 'account_deleted' ? 'deleted' : 'expired');
+    const onUnauthorized = (error: ApiError) => {
+      void this.closeAccount(account, getSignOutReason(error));
     };
     const engine = new SyncEngine({ ...this.dependencies, replica, token, onUnauthorized });
     const account: Account = { ...identity, token, replica, engine };
@@ -94,14 +126,16 @@ export class SessionManager {
 
   private closeAccount(account: Account, reason: SignOutReason): Promise<void> {
     return this.runTransition(async () => {
-      if (account !== this.getAccount()) return;
+      // An account that has just expired is no longer current, but a sign-out still erases it.
+      const current = this.getAccount();
+      if (current && current !== account) return;
       const { storage, tokenStorage } = this.dependencies;
       account.engine.stop();
-      // The cache and queue of an expired session wait for the same account to sign in.
+      // An expired session keeps its identity, cache and queue for the same account's sign-in.
       const isExpired = reason === 'expired';
       await (isExpired ? account.replica.close() : account.replica.deleteFromDevice());
       await tokenStorage.deleteToken();
-      await storage.removeItem(IDENTITY_KEY);
+      if (!isExpired) await storage.removeItem(IDENTITY_KEY);
       this.session.setValue({ status: 'signedOut', reason, email: isExpired ? account.email : '' });
     });
   }
