@@ -1,10 +1,11 @@
 import type { Edit, Records } from '../domain/records';
 import type { Change, PendingWrite, PullResponse, WriteResult } from '../lib/api/types';
+import { clamp } from '../lib/math';
 import { Mutex } from '../lib/mutex';
 import { createObservable, type MutableObservable } from '../lib/observable';
 import type { Services } from '../services/types';
 import { applyChanges, getEditTimestamp, toRecords } from './changes';
-import { ReplicaStorage } from './ReplicaStorage';
+import { checkQueueSize, ReplicaStorage } from './ReplicaStorage';
 import type { RecordCache, Rejection, ReplicaState } from './types';
 
 type Dependencies = Pick<Services, 'storage' | 'clock' | 'createId'>;
@@ -37,7 +38,7 @@ export class Replica {
 
   /** Appends `edits` to the queue in one storage write. */
   saveEdits(edits: Edit[]): Promise<void> {
-    return this.updateState(async ({ cache, queue: previousQueue, progress }) => {
+    return this.updateState(async ({ cache, queue: previousQueue, rejections, progress }) => {
       if (!progress.hasCompletedPull) throw new Error('Edits require a complete first pull');
       const { clock, createId } = this.dependencies;
       const nowMs = clock.now().getTime() + progress.clockOffsetMs;
@@ -47,6 +48,7 @@ export class Replica {
         const payload = { ...edit.payload, updatedAt: getEditTimestamp(edit, cache, queue, nowMs) };
         queue.push({ ...edit, id: createId(), payload, queuedAt } as PendingWrite);
       }
+      checkQueueSize(queue, rejections);
       await this.storage.writeQueue(queue);
       return { queue };
     });
@@ -75,11 +77,17 @@ export class Replica {
   }
 
   /** Stores records before the cursor, so that a crash only repeats the page. */
-  storePulledPage({ changes, cursor, hasMore, serverTime }: PullResponse): Promise<void> {
-    const clockOffsetMs = Date.parse(serverTime) - this.dependencies.clock.now().getTime();
+  storePulledPage(
+    { changes, cursor, hasMore, serverTime }: PullResponse,
+    requestedAt: Date
+  ): Promise<void> {
+    // The server read its clock between the request and the response, which bounds the offset.
+    const minOffsetMs = Date.parse(serverTime) - this.dependencies.clock.now().getTime();
+    const maxOffsetMs = Date.parse(serverTime) - requestedAt.getTime();
     return this.updateState(async (state) => {
       const cache = await this.storeChanges(changes);
       const hasCompletedPull = state.progress.hasCompletedPull || !hasMore;
+      const clockOffsetMs = clamp(state.progress.clockOffsetMs, minOffsetMs, maxOffsetMs);
       const progress = { cursor, hasCompletedPull, clockOffsetMs };
       await this.storage.writeProgress(progress);
       return { cache, progress };

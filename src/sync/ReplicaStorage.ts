@@ -17,6 +17,13 @@ const INITIAL_PROGRESS: PullProgress = { cursor: 0, hasCompletedPull: false, clo
 
 export class QueueFullError extends Error {}
 
+/** Counts `rejections` too, because every queued write can become one. */
+export function checkQueueSize(queue: PendingWrite[], rejections: Rejection[]): void {
+  if (new TextEncoder().encode(JSON.stringify([queue, rejections])).length > MAX_QUEUE_BYTES) {
+    throw new QueueFullError(`The queue and the rejections exceed ${MAX_QUEUE_BYTES} bytes`);
+  }
+}
+
 function getShardName({ payload }: Change): string {
   return payload.id.charAt(0);
 }
@@ -47,12 +54,8 @@ export class ReplicaStorage {
     }
   }
 
-  async writeQueue(queue: PendingWrite[]): Promise<void> {
-    const text = JSON.stringify(queue);
-    if (new TextEncoder().encode(text).length > MAX_QUEUE_BYTES) {
-      throw new QueueFullError(`The queue exceeds ${MAX_QUEUE_BYTES} bytes`);
-    }
-    await this.storage.setItem(this.getKey('queue'), text);
+  writeQueue(queue: PendingWrite[]): Promise<void> {
+    return writeJson(this.storage, this.getKey('queue'), queue);
   }
 
   writeRejections(rejections: Rejection[]): Promise<void> {

@@ -9,7 +9,7 @@ import { runSyncCycle } from './syncCycle';
 /** `offline` also covers a connected phone that cannot reach the API. */
 export type SyncStatus = 'online' | 'offline' | 'storageFailed';
 
-type Options = Pick<Services, 'api' | 'isConnected' | 'isForeground'> & {
+type Options = Pick<Services, 'api' | 'clock' | 'isConnected' | 'isForeground'> & {
   replica: Replica;
   token: string;
   onUnauthorized: (error: ApiError) => void;
@@ -24,6 +24,7 @@ export class SyncEngine {
   private abortController = new AbortController();
   private announcedCursor = 0;
   private failureCount = 0;
+  private isRateLimited = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private stopWatching: Unsubscribe | null = null;
   private subscriptions: Unsubscribe[] = [];
@@ -45,7 +46,7 @@ export class SyncEngine {
     this.stopTriggers();
   }
 
-  /** Resolves when a cycle that began after this call has ended, whether or not it succeeded. */
+  /** Resolves when a cycle that began after this call has ended, or when an earlier one fails. */
   syncNow(): Promise<void> {
     if (this.isStopped || !this.options.isConnected.getValue()) return Promise.resolve();
     this.isCycleRequested = true;
@@ -74,7 +75,7 @@ export class SyncEngine {
       onCursor: (cursor) => this.handleAnnouncement(cursor),
       onPoll: () => {
         // After a failure, the backoff timer decides when to retry.
-        if (this.failureCount === 0) void this.syncNow();
+        if (this.failureCount === 0 && !this.activeRun) void this.syncNow();
       }
     });
     void this.syncNow();
@@ -88,7 +89,7 @@ export class SyncEngine {
 
   private handleAnnouncement(cursor: number): void {
     this.announcedCursor = cursor;
-    if (this.activeRun) return;
+    if (this.activeRun || this.isRateLimited) return;
     if (cursor !== this.getCursor() || this.failureCount > 0) void this.syncNow();
   }
 
@@ -105,13 +106,13 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<void> {
-    const { api, replica, token } = this.options;
     clearTimeout(this.retryTimer);
+    this.isRateLimited = false;
     this.announcedCursor = 0;
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     try {
-      await runSyncCycle({ api, replica, token, signal });
+      await runSyncCycle({ ...this.options, signal });
       if (signal.aborted) return;
       this.failureCount = 0;
       this.status.setValue('online');
@@ -129,11 +130,14 @@ export class SyncEngine {
       return;
     }
     this.failureCount += 1;
+    // The retry replaces any cycle that was requested while this one ran.
+    this.isCycleRequested = false;
     this.status.setValue(
       isApiError || error instanceof ConnectionError ? 'offline' : 'storageFailed'
     );
     if (!this.isActive()) return;
     const retryAfterMs = isApiError ? error.retryAfterSeconds * 1000 : 0;
+    this.isRateLimited = retryAfterMs > 0;
     const delayMs = Math.max(getBackoffDelayMs(this.failureCount), retryAfterMs);
     this.retryTimer = setTimeout(() => void this.syncNow(), delayMs);
   }

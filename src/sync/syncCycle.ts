@@ -1,17 +1,21 @@
-import type { ApiClient } from '../lib/api/client';
 import { ApiError } from '../lib/api/errors';
 import type { PendingWrite } from '../lib/api/types';
+import type { Services } from '../services/types';
 import type { Replica } from './Replica';
 
 const MAX_BATCH_SIZE = 200;
 // These 4xx statuses say nothing about the writes in the request.
 const RETRYABLE_STATUSES = [401, 408, 429];
 
-type CycleContext = { api: ApiClient; replica: Replica; token: string; signal: AbortSignal };
+type CycleContext = Pick<Services, 'api' | 'clock'> & {
+  replica: Replica;
+  token: string;
+  signal: AbortSignal;
+};
 
 /** Pushes the whole queue, then pulls every page. Rejects at the first request that fails. */
 export async function runSyncCycle(context: CycleContext): Promise<void> {
-  const { api, replica, token, signal } = context;
+  const { api, clock, replica, token, signal } = context;
   const getState = replica.state.getValue;
 
   while (getState().queue.length > 0) {
@@ -20,8 +24,9 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
 
   let hasMore = true;
   while (hasMore) {
+    const requestedAt = clock.now();
     const page = await api.pullChanges(getState().progress.cursor, { token, signal });
-    await replica.storePulledPage(page);
+    await replica.storePulledPage(page, requestedAt);
     hasMore = page.hasMore;
   }
 }
