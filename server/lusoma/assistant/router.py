@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from lusoma.assistant.schemas import AssistantRequest, AssistantResponse
+from lusoma.assistant.schemas import MAX_TURN_LENGTH, AssistantRequest, AssistantResponse
 from lusoma.auth.dependencies import CurrentCaller
 from lusoma.body_limits import create_route_class
 from lusoma.context import Context
@@ -27,4 +27,5 @@ async def ask_assistant(
         )
     except ModelUnavailableError as error:
         raise ApiError(503, "model_unavailable", f"The model server failed: {error}.") from error
-    return AssistantResponse(reply=reply)
+    # The app sends the reply back as history, where a longer one would be refused.
+    return AssistantResponse(reply=reply[:MAX_TURN_LENGTH])

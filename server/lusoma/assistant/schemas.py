@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field, NaiveDatetime, PlainSerializer, With
 from lusoma.schemas import ApiModel, CalendarDate, CourseCode, Detail, Text, Title, Weekday
 
 MAX_QUESTION_LENGTH = 500
+MAX_TURN_LENGTH = 4000
 
 LocalTime = Annotated[
     dt.time,
@@ -18,6 +19,7 @@ LocalTime = Annotated[
 LocalDateTime = Annotated[
     NaiveDatetime,
     Field(ge=dt.datetime.fromisoformat("1970-01-01"), lt=dt.datetime.fromisoformat("2200-01-01")),
+    PlainSerializer(lambda value: f"{value:%Y-%m-%dT%H:%M}", return_type=str, when_used="json"),
     WithJsonSchema({"type": "string", "examples": ["2027-03-15T07:30"]}),
 ]
 Gpa = Annotated[str, Field(pattern=r"^[0-9]{1,7}\.[0-9]{2}$")]
@@ -111,7 +113,7 @@ class Snapshot(ApiModel):
 
 class ChatTurn(ApiModel):
     role: Literal["user", "assistant"]
-    text: Annotated[Text, Field(max_length=4000)]
+    text: Annotated[Text, Field(max_length=MAX_TURN_LENGTH)]
 
 
 class AssistantRequest(ApiModel):

@@ -1,5 +1,6 @@
 """A linear intent classifier over word and concept n-grams."""
 
+import math
 from collections import Counter
 from collections.abc import Sequence
 from itertools import combinations, pairwise
@@ -16,6 +17,7 @@ from lusoma.assistant.builtin.vocabulary import Vocabulary
 # that has a study term or a name from the snapshot.
 _MIN_SCORE = -0.1
 _MIN_SCORE_WITH_EVIDENCE = -0.7
+_MAX_FOLLOW_UP_LENGTH = 7
 _EVIDENCE_TOKENS = ANCHOR_WORDS | {"{course}", "{name}", "{event}", "{deadline}", "{semester}"}
 
 
@@ -30,10 +32,18 @@ class IntentClassifier:
             sample_weight=list(example_counts.values()),
         )
 
-    def predict_intent(self, tokens: Sequence[str]) -> Intent:
-        """Classify `tokens`, in which placeholders stand for the extracted entities."""
+    def predict_intent(self, tokens: Sequence[str], *, has_context: bool) -> Intent:
+        """Classify `tokens`, in which placeholders stand for the extracted entities.
+
+        `has_context` says that an in-scope question came before. A short question in familiar
+        words, such as "what time is it?", is then taken to continue it.
+        """
         scores = self._model.decision_function(self._vectorizer.transform([tokens]))[0]
         min_score = _MIN_SCORE if _EVIDENCE_TOKENS.isdisjoint(tokens) else _MIN_SCORE_WITH_EVIDENCE
+        is_short = len(tokens) <= _MAX_FOLLOW_UP_LENGTH
+        if has_context and is_short and all(map(self._vocabulary.is_domain_word, tokens)):
+            scores[self._model.classes_ == Intent.OUT_OF_SCOPE] = -math.inf
+            min_score = _MIN_SCORE_WITH_EVIDENCE
         if not tokens or scores.max() < min_score:
             return Intent.OUT_OF_SCOPE
         return Intent(self._model.classes_[scores.argmax()])

@@ -2,72 +2,28 @@
 
 import re
 from dataclasses import dataclass, replace
+from datetime import timedelta
 
 from lusoma.assistant.builtin.extraction.names import get_course_names
 from lusoma.assistant.builtin.extraction.semesters import find_latest_graded_index
-from lusoma.assistant.builtin.intents import Intent
+from lusoma.assistant.builtin.intents import (
+    COURSE_INTENTS,
+    DATED_INTENTS,
+    SEMESTER_INTENTS,
+    SEQUENCE_INTENTS,
+    SINGLE_COURSE_INTENTS,
+    Intent,
+)
 from lusoma.assistant.builtin.query import Mention, Query
 from lusoma.assistant.schemas import Snapshot
 
 _CONTINUATION = re.compile(r"(?:ok )?(?:and|what about|how about|what of)\b")
+_DATE_REFERENCE = re.compile(r"\bthat (?:day|week)\b| then$")
 _COURSE_REFERENCE = re.compile(
     r"\b(?:it|its|that (?:one|course|class|lecture|unit)|that$)\b"
     r"|\b(?:the|and|about) (?:exam|paper|test|deadline|coursework|assignment)(?: date| due)?$"
 )
-
-_SEQUENCE_INTENTS = frozenset(
-    {
-        Intent.NEXT_CLASS,
-        Intent.FIRST_CLASS,
-        Intent.NEXT_ITEM,
-        Intent.FOLLOWING,
-        Intent.NEXT_EXAM,
-        Intent.NEXT_DEADLINE,
-        Intent.SHIFTS,
-        Intent.PERSONAL_EVENTS,
-    }
-)
-_DATED_INTENTS = _SEQUENCE_INTENTS | {
-    Intent.LAST_CLASS,
-    Intent.CLASSES,
-    Intent.COURSE_SCHEDULE,
-    Intent.AGENDA,
-    Intent.FREE_TIME,
-    Intent.FREE_DAYS,
-    Intent.BUSIEST_DAY,
-    Intent.LIGHTEST_DAY,
-    Intent.CLASHES,
-    Intent.EXAMS,
-    Intent.LAST_EXAM,
-    Intent.DEADLINES,
-    Intent.OVERDUE_DEADLINES,
-}
-_SINGLE_COURSE_INTENTS = frozenset({Intent.COURSE_SCHEDULE, Intent.COURSE_LECTURER, Intent.RESULTS})
-_COURSE_INTENTS = _SINGLE_COURSE_INTENTS | (
-    {
-        Intent.NEXT_CLASS,
-        Intent.FOLLOWING,
-        Intent.CLASHES,
-        Intent.EXAMS,
-        Intent.NEXT_EXAM,
-        Intent.DEADLINES,
-        Intent.CREDIT_UNITS,
-        Intent.RETAKES,
-    }
-)
-_SEMESTER_INTENTS = frozenset(
-    {
-        Intent.COURSE_LIST,
-        Intent.SEMESTER_GPA,
-        Intent.CREDIT_UNITS,
-        Intent.RESULTS,
-        Intent.GRADE_COUNTS,
-        Intent.BEST_COURSE,
-        Intent.WEAKEST_COURSE,
-        Intent.BEST_AND_WEAKEST,
-        Intent.RETAKES,
-    }
-)
+_EXAM_COUNTERPARTS = {Intent.FIRST_CLASS: Intent.NEXT_EXAM, Intent.LAST_CLASS: Intent.LAST_EXAM}
 
 
 @dataclass(frozen=True)
@@ -83,13 +39,17 @@ def resolve_follow_up(query: Query, previous: Exchange, snapshot: Snapshot) -> Q
     """Return `query` with whatever it leaves unsaid taken from `previous`."""
     if query.intent is Intent.FOLLOW_UP:
         return _repeat_with_new_entities(query, previous.query, snapshot)
+    if query.intent is Intent.LATER_PERIOD:
+        return _repeat_for_later_period(query, previous.query, snapshot)
     if query.intent is Intent.PREVIOUS_SEMESTER:
         return _repeat_for_previous_semester(previous.query, snapshot)
     if query.intent is Intent.DETAIL:
         return _repeat_for_detail(query, previous, snapshot)
     is_next_in_sequence = query.intent is Intent.FOLLOWING and not query.mentions
-    if is_next_in_sequence and previous.query.intent in _SEQUENCE_INTENTS:
+    if is_next_in_sequence and previous.query.intent in SEQUENCE_INTENTS:
         return replace(previous.query, skip_count=previous.query.skip_count + 1)
+    if query.has_any_word("one") and previous.query.intent in (Intent.EXAMS, Intent.NEXT_EXAM):
+        query = replace(query, intent=_EXAM_COUNTERPARTS.get(query.intent, query.intent))
     return _inherit_entities(query, previous, snapshot)
 
 
@@ -114,9 +74,9 @@ def _get_intents_for_entities(query: Query, snapshot: Snapshot) -> tuple[frozens
     if query.get_mentions("course"):
         codes = query.get_candidates("course")
         if any(entry.course_code in codes for entry in snapshot.classes):
-            return _COURSE_INTENTS, Intent.COURSE_SCHEDULE
+            return COURSE_INTENTS, Intent.COURSE_SCHEDULE
         has_exam = any(exam.course_code in codes for exam in snapshot.exams)
-        return _COURSE_INTENTS, Intent.EXAMS if has_exam else Intent.RESULTS
+        return COURSE_INTENTS, Intent.EXAMS if has_exam else Intent.RESULTS
     if query.get_mentions("event"):
         return frozenset(), Intent.PERSONAL_EVENTS
     if query.get_mentions("deadline"):
@@ -124,16 +84,22 @@ def _get_intents_for_entities(query: Query, snapshot: Snapshot) -> tuple[frozens
     if query.mentions:
         return frozenset({Intent.COURSE_LECTURER}), Intent.COURSE_SCHEDULE
     if query.semester_indexes is not None:
-        return _SEMESTER_INTENTS, Intent.SEMESTER_GPA
+        return SEMESTER_INTENTS, Intent.SEMESTER_GPA
     if query.degree_class:
         return frozenset(), Intent.GPA_TARGET
     if query.dates or query.window or query.has_invalid_date:
-        return _DATED_INTENTS, Intent.AGENDA
+        return DATED_INTENTS, Intent.AGENDA
     return frozenset(), Intent.OUT_OF_SCOPE
 
 
+def _repeat_for_later_period(query: Query, previous: Query, snapshot: Snapshot) -> Query:
+    offset = timedelta(weeks=1) if query.has_any_word("week") else timedelta(days=1)
+    dates = tuple(day + offset for day in previous.dates or [snapshot.now.date()])
+    return _repeat_with_new_entities(replace(query, dates=dates), previous, snapshot)
+
+
 def _repeat_for_previous_semester(previous: Query, snapshot: Snapshot) -> Query:
-    if previous.intent not in _SEMESTER_INTENTS:
+    if previous.intent not in SEMESTER_INTENTS:
         return Query(Intent.OUT_OF_SCOPE)
     index = min(previous.semester_indexes or (), default=find_latest_graded_index(snapshot))
     return replace(previous, semester_indexes=(index - 1,) if index else ())
@@ -141,7 +107,7 @@ def _repeat_for_previous_semester(previous: Query, snapshot: Snapshot) -> Query:
 
 def _repeat_for_detail(query: Query, previous: Exchange, snapshot: Snapshot) -> Query:
     # These replies already give the time and the room.
-    if previous.query.intent in _DATED_INTENTS | {Intent.SEMESTER_DATES}:
+    if previous.query.intent in DATED_INTENTS | {Intent.SEMESTER_DATES}:
         return replace(
             previous.query,
             tokens=previous.query.tokens + query.tokens,
@@ -158,22 +124,25 @@ def _inherit_entities(query: Query, previous: Exchange, snapshot: Snapshot) -> Q
     if query.mentions or query.semester_indexes is not None:
         return query
     text = " ".join(query.tokens)
-    refers_to_course = query.intent in _COURSE_INTENTS and _COURSE_REFERENCE.search(text)
+    refers_to_course = query.intent in COURSE_INTENTS and _COURSE_REFERENCE.search(text)
     if refers_to_course and (mentions := _find_subject(previous, snapshot)):
         return replace(query, mentions=mentions)
 
     is_continuation = bool(_CONTINUATION.match(text))
-    refers_to_date = is_continuation or "that day" in text or text.endswith(" then")
-    needs_date = query.intent in _DATED_INTENTS and not query.dates
+    is_about_day = query.intent in (Intent.FIRST_CLASS, Intent.LAST_CLASS, Intent.FREE_TIME)
+    refers_to_date = (
+        is_continuation or (is_about_day and not query.window) or _DATE_REFERENCE.search(text)
+    )
+    needs_date = query.intent in DATED_INTENTS and not query.dates
     if refers_to_date and needs_date and previous.query.dates:
         return replace(query, dates=previous.query.dates)
 
     refers_to_semester = is_continuation or "that semester" in text
-    if refers_to_semester and query.intent in _SEMESTER_INTENTS and previous.query.semester_indexes:
+    if refers_to_semester and query.intent in SEMESTER_INTENTS and previous.query.semester_indexes:
         return replace(query, semester_indexes=previous.query.semester_indexes)
 
     is_general = query.dates or query.has_any_word("my", "any", "all")
-    if query.intent in _SINGLE_COURSE_INTENTS and not is_general:
+    if query.intent in SINGLE_COURSE_INTENTS and not is_general:
         return replace(query, mentions=_find_subject(previous, snapshot))
     return query
 

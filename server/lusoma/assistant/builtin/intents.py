@@ -53,5 +53,66 @@ class Intent(StrEnum):
 
     # `follow_ups.py` replaces these with one of the intents above.
     FOLLOW_UP = auto()
+    LATER_PERIOD = auto()
     PREVIOUS_SEMESTER = auto()
     DETAIL = auto()
+
+
+# Intents that "and after that?" can continue.
+SEQUENCE_INTENTS = frozenset(
+    {
+        Intent.NEXT_CLASS,
+        Intent.FIRST_CLASS,
+        Intent.NEXT_ITEM,
+        Intent.FOLLOWING,
+        Intent.NEXT_EXAM,
+        Intent.NEXT_DEADLINE,
+        Intent.SHIFTS,
+        Intent.PERSONAL_EVENTS,
+    }
+)
+# Intents that a date can narrow.
+DATED_INTENTS = SEQUENCE_INTENTS | {
+    Intent.LAST_CLASS,
+    Intent.CLASSES,
+    Intent.COURSE_SCHEDULE,
+    Intent.AGENDA,
+    Intent.FREE_TIME,
+    Intent.FREE_DAYS,
+    Intent.BUSIEST_DAY,
+    Intent.LIGHTEST_DAY,
+    Intent.CLASHES,
+    Intent.EXAMS,
+    Intent.LAST_EXAM,
+    Intent.DEADLINES,
+    Intent.OVERDUE_DEADLINES,
+}
+# Intents that usually concern one course.
+SINGLE_COURSE_INTENTS = frozenset({Intent.COURSE_SCHEDULE, Intent.COURSE_LECTURER, Intent.RESULTS})
+# Intents that a course can narrow.
+COURSE_INTENTS = SINGLE_COURSE_INTENTS | (
+    {
+        Intent.NEXT_CLASS,
+        Intent.FOLLOWING,
+        Intent.CLASHES,
+        Intent.EXAMS,
+        Intent.NEXT_EXAM,
+        Intent.DEADLINES,
+        Intent.CREDIT_UNITS,
+        Intent.RETAKES,
+    }
+)
+# Intents that a semester can narrow.
+SEMESTER_INTENTS = frozenset(
+    {
+        Intent.COURSE_LIST,
+        Intent.SEMESTER_GPA,
+        Intent.CREDIT_UNITS,
+        Intent.RESULTS,
+        Intent.GRADE_COUNTS,
+        Intent.BEST_COURSE,
+        Intent.WEAKEST_COURSE,
+        Intent.BEST_AND_WEAKEST,
+        Intent.RETAKES,
+    }
+)

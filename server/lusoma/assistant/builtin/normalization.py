@@ -18,10 +18,13 @@ _REWRITES = (
     (re.compile(r"\btime table\b"), "timetable"),
     (re.compile(r"\bcourse works?\b"), "coursework"),
     (re.compile(r"\bkick(?:s|ing|ed)? off\b"), "start"),
+    (re.compile(r"(?<=\d) ?[-–] ?(?=\d)"), "-"),
+    (re.compile(r"\b(?:wrap|wind)s? up\b"), "finish"),
     (re.compile(r"&"), " and "),
     # Dotted abbreviations such as "p.m." and "g.p.a".
     (re.compile(r"(?<![a-z]{2})(?<=[a-z])\.(?=[a-z]\b)"), ""),
 )
+_DAY_RANGE_DASH = re.compile(r"(?<=day) ?[-–] ?(?=[a-z]+day)")
 _WORD = re.compile(r"[a-z0-9]+")
 # A letter grade with its plus sign, a word, or a number with its separators ("18/3", "14:00").
 _TOKEN = re.compile(r"\b[a-d]\+|[a-z]+|[0-9]+(?:[:./-][0-9]+)*")
@@ -34,4 +37,5 @@ def tokenize_text(text: str) -> list[str]:
     for pattern, replacement in _REWRITES:
         text = pattern.sub(replacement, text)
     text = _WORD.sub(lambda match: STANDARD_FORMS.get(match[0], match[0]), text)
+    text = _DAY_RANGE_DASH.sub(" to ", text)
     return [token for token in _TOKEN.findall(text) if token not in FILLERS]

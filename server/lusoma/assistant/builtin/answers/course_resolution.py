@@ -23,7 +23,7 @@ def resolve_courses(
     codes = []
     for mention in query.get_mentions("course"):
         if not mention.candidates:
-            is_code = re.fullmatch(r"[a-z]+ \d{3,}", mention.text)
+            is_code = re.fullmatch(r"[a-z]+ \d{3,}|[a-z]{2}", mention.text)
             name = mention.text.replace(" ", "").upper() if is_code else mention.text
             raise UnanswerableError(
                 f"I can't find a course called “{name}”. Which course do you mean? "

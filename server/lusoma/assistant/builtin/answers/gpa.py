@@ -44,6 +44,8 @@ def answer_gpa_target(query: Query, snapshot: Snapshot) -> str:
         for target in snapshot.gpa_targets
         if query.degree_class in (None, target.degree_class)
     ]
+    if query.degree_class is None:
+        targets = [target for target in targets if Decimal(target.required_gpa)] or targets[:1]
     if not targets:
         return (
             f"{answer_degree_class(query, snapshot)} I have no target for a {query.degree_class}."

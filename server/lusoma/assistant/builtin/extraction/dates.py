@@ -25,6 +25,7 @@ _OFFSETS = {"last": -1, "next": 1, "following": 1}
 _UNIT_DAYS = {"day": 1, "week": 7, "month": 30}
 # A date without a year that is further back than this refers to next year.
 _MAX_PAST = timedelta(days=60)
+_MAX_DAY_COUNT = 366
 
 
 @dataclass(frozen=True)
@@ -35,7 +36,7 @@ class DateExtraction:
 
 
 def list_dates(start: date, day_count: int) -> list[date]:
-    return [start + timedelta(days=offset) for offset in range(day_count)]
+    return [start + timedelta(days=offset) for offset in range(min(day_count, _MAX_DAY_COUNT))]
 
 
 class _Resolver:
@@ -143,7 +144,7 @@ _RESOLVERS: dict[str, Callable[[_Resolver, re.Match[str]], list[date]]] = {
     rf"(?:next|coming|within) {_AMOUNT}": _Resolver.resolve_duration,
     rf"(?:in )?{_AMOUNT} from now": _Resolver.resolve_offset,
     rf"in {_AMOUNT}(?: time)?": _Resolver.resolve_offset,
-    rf"(?:rest of |end of )?(?:{_WEEK}|the|my) week(?: ahead)?": _Resolver.resolve_week,
+    rf"(?:rest of |end of )?(?:{_WEEK}|the|my) week(?! after)(?: ahead)?": _Resolver.resolve_week,
 }
 _PATTERNS = {
     re.compile(rf"(?<!\S){pattern}(?!\S)"): resolve for pattern, resolve in _RESOLVERS.items()

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import IntEnum, auto
+from itertools import islice
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, Prefix
@@ -24,6 +25,8 @@ _MIN_FUZZY_LENGTH = 4
 _MIN_ABBREVIATION_LENGTH = 3
 _MIN_STEM_LENGTH = 7
 _MAX_CODE_PREFIX_LENGTH = 4
+# Bounds the work for a question that repeats a word which hundreds of names share.
+_MAX_SPAN_COUNT = 2000
 
 _PLACEHOLDERS: dict[MentionKind, str] = {
     "course": "{course}",
@@ -59,7 +62,7 @@ def extract_mentions(
 ) -> tuple[list[str], list[Mention]]:
     """Return `tokens`, spell-corrected and with a placeholder for each name, and the mentions."""
     matcher = _Matcher(tokens, names, vocabulary)
-    spans = _merge_adjacent_courses(_select_spans(matcher.find_spans()))
+    spans = _merge_adjacent_courses(_select_spans(islice(matcher.find_spans(), _MAX_SPAN_COUNT)))
     masked_tokens = list(matcher.corrected_tokens)
     for span in reversed(spans):
         masked_tokens[span.start : span.end] = [_PLACEHOLDERS[span.kind]]

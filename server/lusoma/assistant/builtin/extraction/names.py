@@ -1,9 +1,10 @@
 """The names in a snapshot by which a question can refer to a course, a person or an event."""
 
-from collections.abc import Iterator
+import re
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 
-from lusoma.assistant.builtin.lexicon import WORDS_BY_CONCEPT
+from lusoma.assistant.builtin.lexicon import NEUTRAL_WORDS, WORDS_BY_CONCEPT
 from lusoma.assistant.builtin.normalization import tokenize_text
 from lusoma.assistant.builtin.query import MentionKind
 from lusoma.assistant.schemas import Snapshot
@@ -12,6 +13,8 @@ CONNECTORS = frozenset({"and", "of", "to", "for", "in", "the", "with"})
 HONORIFICS = frozenset({"dr", "doctor", "mr", "mrs", "ms", "prof", "professor"})
 ROMAN_NUMERALS = {"i": "1", "ii": "2", "iii": "3", "iv": "4"}
 
+# Beside a number, the letters are part of a time or of a course code.
+_ACRONYM = re.compile(r"(?<!\d )\b[A-Z]{2,}\b(?! \d)")
 _EXAM_WORDS = frozenset({*WORDS_BY_CONCEPT["exam"], "final", "mid", "semester"})
 _INTRODUCTORY_WORDS = frozenset({"introduction", "intro", "principles", "fundamentals"})
 
@@ -51,6 +54,18 @@ def list_names(snapshot: Snapshot) -> list[Name]:
         if event.location
     ]
     return [name for name in dict.fromkeys(names) if name.words]
+
+
+def expand_capitalized_acronyms(question: str, names: Iterable[Name]) -> str:
+    """Replace "IT" or "IS" with its course's code, since lower case makes it a common word."""
+    if question.isupper():
+        return question
+    codes = {
+        name.words[0].upper(): name.key
+        for name in names
+        if name.kind == "course" and len(name.words) == 1 and name.words[0] in NEUTRAL_WORDS
+    }
+    return _ACRONYM.sub(lambda match: codes.get(match[0], match[0]), question)
 
 
 def _list_course_names(snapshot: Snapshot) -> Iterator[Name]:

@@ -66,9 +66,7 @@ def extract_window(text: str, now: datetime) -> tuple[str, TimeWindow | None]:
 
 def _find_clock_window(text: str, is_after_noon: bool) -> TimeWindow | None:
     if match := _RANGE.search(text):
-        start = _parse_clock(match[1] or match[2], is_after_noon)
-        end = _parse_clock(match[3], is_after_noon)
-        return TimeWindow(start, end if end > start else min(max(end + _NOON, start), _END_OF_DAY))
+        return _parse_range(match[1] or match[2], match[3], is_after_noon)
     if match := _BOUND.search(text):
         moment = _parse_clock(match[2], is_after_noon)
         if match[1] in ("after", "from", "past"):
@@ -90,6 +88,16 @@ def _find_relative_window(text: str, now: datetime) -> TimeWindow | None:
     if _NOW.search(text) and "{when}" not in text:
         return TimeWindow(rest_of_day.start, rest_of_day.start)
     return None
+
+
+def _parse_range(start_text: str, end_text: str, is_after_noon: bool) -> TimeWindow:
+    start, end = _parse_clock(start_text, is_after_noon), _parse_clock(end_text, is_after_noon)
+    # In "7-9 pm" and in "7 pm to 9", one suffix covers both times.
+    if end_text.endswith("pm") and not start_text.endswith("am") and start + _NOON < end:
+        start += _NOON
+    elif end <= start:
+        end = min(end + _NOON, _END_OF_DAY)
+    return TimeWindow(start, end if end > start else _END_OF_DAY)
 
 
 def _parse_clock(text: str, is_after_noon: bool) -> timedelta:
