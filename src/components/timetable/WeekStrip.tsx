@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { IsoDate } from '../../domain/dates';
+import { formatDate } from '../../domain/formatting';
+import { useToday } from '../../hooks/useClock';
+import { useTheme } from '../../store/ThemeProvider';
+import { radii, spacing } from '../../theme/tokens';
+import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+import { WEEK_GRID_MAX_FONT_SCALE, WEEK_GUTTER_WIDTH } from './gridMetrics';
+
+type Props = {
+  dates: IsoDate[];
+  /** Null in the Week view, where the strip heads the grid's columns. */
+  selectedDate: IsoDate | null;
+  deadlineDates: IsoDate[];
+  onSelect: (date: IsoDate) => void;
+};
+
+export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+
+  return (
+    <Row testID='week-strip' style={selectedDate ? styles.dayStrip : styles.weekStrip}>
+      {dates.map((date) => {
+        const isHighlighted = date === (selectedDate ?? today);
+        const todayColor = date === today ? colors.accent : undefined;
+        const hasDeadline = deadlineDates.includes(date);
+        const label = formatDate(date, 'long');
+        return (
+          <Touchable
+            key={date}
+            aria-label={hasDeadline ? t('timetable.dayWithDeadline', { date: label }) : label}
+            onPress={() => onSelect(date)}
+            style={styles.day}
+          >
+            <Typography
+              variant={todayColor ? 'captionStrong' : 'caption'}
+              isMuted
+              color={todayColor}
+              maxFontSizeMultiplier={WEEK_GRID_MAX_FONT_SCALE}
+            >
+              {formatDate(date, 'shortWeekday')}
+            </Typography>
+            <View
+              style={[
+                styles.number,
+                { backgroundColor: isHighlighted ? colors.accentFill : colors.background }
+              ]}
+            >
+              <Typography
+                variant='rowTitle'
+                isTabular
+                color={isHighlighted ? colors.onAccentFill : todayColor}
+                maxFontSizeMultiplier={WEEK_GRID_MAX_FONT_SCALE}
+              >
+                {formatDate(date, 'day')}
+              </Typography>
+              {hasDeadline && (
+                <View style={[styles.flag, { backgroundColor: colors.dangerSoft }]}>
+                  <Icon name='flag' size={10} color={colors.danger} />
+                </View>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekStrip: { paddingLeft: WEEK_GUTTER_WIDTH },
+  dayStrip: { paddingHorizontal: spacing.xs },
+  day: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.xs },
+  number: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill
+  },
+  flag: { position: 'absolute', top: -2, right: -8, padding: spacing.xxs, borderRadius: radii.pill }
+});

@@ -1,0 +1,55 @@
+import { Children, Fragment, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from '../../store/ThemeProvider';
+import { radii, shadows, spacing } from '../../theme/tokens';
+
+type Props = ViewProps & { isPadded?: boolean };
+
+export function Card({ isPadded, style, ...viewProps }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...viewProps}
+      style={[
+        styles.card,
+        isPadded && styles.padded,
+        { backgroundColor: colors.card, borderColor: colors.outline },
+        style
+      ]}
+    />
+  );
+}
+
+export function Divider() {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.outline }]} />;
+}
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children }: PropsWithChildren) {
+  return (
+    <Card>
+      {Children.map(Children.toArray(children), (child, index) => (
+        <Fragment>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+/** The one filled card of a screen. */
+export function HeroCard({ style, ...viewProps }: ViewProps) {
+  const { colors } = useTheme();
+  return (
+    <View {...viewProps} style={[styles.hero, { backgroundColor: colors.accentFill }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, borderWidth: 1, boxShadow: shadows.card },
+  padded: { padding: spacing.lg, gap: spacing.md },
+  divider: { height: 1, marginHorizontal: spacing.lg },
+  hero: { padding: spacing.lg, borderRadius: radii.hero, boxShadow: shadows.accent }
+});

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+type LayoutSize = {
+  width: number;
+  height: number;
+  handleLayout: (event: LayoutChangeEvent) => void;
+};
+
+/** Measures the view whose `onLayout` is `handleLayout`. Both sizes are 0 until then. */
+export function useLayoutSize(): LayoutSize {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen under another one reports an empty layout.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return { ...size, handleLayout };
+}

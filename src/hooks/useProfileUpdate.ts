@@ -1,0 +1,19 @@
+import { createUpsert, type Profile } from '../domain/records';
+import { usePlanner } from '../store/PlannerProvider';
+import { useSaveEdits } from './useSaveEdits';
+
+type ProfileUpdate = {
+  profile: Profile;
+  updateProfile: (fields: Partial<Profile>) => void;
+  saveError: string | null;
+};
+
+export function useProfileUpdate(): ProfileUpdate {
+  const { profile } = usePlanner();
+  const { saveEdits, saveError } = useSaveEdits();
+  return {
+    profile,
+    updateProfile: (fields) => void saveEdits([createUpsert('profile', { ...profile, ...fields })]),
+    saveError
+  };
+}

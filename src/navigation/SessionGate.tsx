@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
+import { ProfileSetupScreen } from '../screens/signIn/ProfileSetupScreen';
+import { ChatProvider } from '../store/ChatProvider';
+import { PlannerProvider } from '../store/PlannerProvider';
+import { AccountContext, useAccount, useSession } from '../store/SessionProvider';
+import { useObservable, useSelector } from '../store/useObservable';
+import { PlannerStack } from './PlannerStack';
+import { SignInStack } from './SignInStack';
+
+/** Chooses between the sign-in screens and the signed-in account's screens. */
+export function SessionGate() {
+  const session = useSession();
+
+  useEffect(() => {
+    if (session.status !== 'loading') hideSplashScreen();
+  }, [session.status]);
+
+  if (session.status === 'signedOut') return <SignInStack />;
+  if (session.status !== 'signedIn') return null;
+  return (
+    <AccountContext value={session.account}>
+      <AccountScreens />
+    </AccountContext>
+  );
+}
+
+function AccountScreens() {
+  const { replica } = useAccount();
+  const hasCompletedPull = useSelector(replica.state, ({ progress }) => progress.hasCompletedPull);
+  const records = useObservable(replica.records);
+  const [profile] = records.profile;
+
+  if (!hasCompletedPull) return <FirstSyncScreen />;
+  if (!profile) return <ProfileSetupScreen />;
+  return (
+    <PlannerProvider records={records} profile={profile}>
+      <ChatProvider>
+        <PlannerStack />
+      </ChatProvider>
+    </PlannerProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScreenBody } from '../../components/layout/Screen';
+import { TabLayout } from '../../components/layout/TabLayout';
+import { DayOverview } from '../../components/today/DayOverview';
+import { UpcomingAssessments } from '../../components/today/UpcomingAssessments';
+import { IconButton } from '../../components/ui/IconButton';
+import { formatDate, joinDetails } from '../../domain/formatting';
+import { getWeekNumber } from '../../domain/semesters';
+import { useToday } from '../../hooks/useClock';
+import { useSyncControl } from '../../hooks/useManualSync';
+import { usePlanner } from '../../store/PlannerProvider';
+import { useTheme } from '../../store/ThemeProvider';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { currentSemester, profile } = usePlanner();
+  const today = useToday();
+  const syncControl = useSyncControl();
+  const weekNumber = currentSemester && getWeekNumber(currentSemester, today, profile.weekStart);
+
+  return (
+    <TabLayout
+      title={t('common.tabs.Today')}
+      subtitle={joinDetails(
+        formatDate(today, 'long'),
+        weekNumber !== null && t('today.week', { weekNumber })
+      )}
+      action={
+        <IconButton
+          icon='settings'
+          label={t('settings.title')}
+          color={colors.foreground}
+          fill={colors.muted}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <ScreenBody refreshControl={syncControl}>
+        <DayOverview today={today} />
+        {currentSemester && <UpcomingAssessments today={today} />}
+      </ScreenBody>
+    </TabLayout>
+  );
+}
