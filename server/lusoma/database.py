@@ -13,7 +13,11 @@ _ENGINE_OPTIONS: dict[str, Any] = {
     "pool_size": 10,
     "max_overflow": 0,
     "pool_timeout": 10,
-    "connect_args": {"connect_timeout": 5},
+    "connect_args": {
+        "connect_timeout": 5,
+        # Releases the row locks of a process that froze or lost its network in a transaction.
+        "options": "-c idle_in_transaction_session_timeout=10s",
+    },
 }
 
 
