@@ -10,8 +10,8 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException as StarletteHTTPException
-from starlette.types import ASGIApp, Receive, Scope, Send
 
+from lusoma.redaction import RedactionMiddleware
 from lusoma.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -46,25 +46,8 @@ def _build_response(
     return JSONResponse(ErrorBody(code=code, message=message).model_dump(), status_code, headers)
 
 
-class RedactedError(Exception):
-    """The class and the stack of an unexpected exception, without its message."""
-
-
-class _RedactionMiddleware:
-    """Uvicorn logs an unexpected exception's message, which can quote the request."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self._app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        try:
-            await self._app(scope, receive, send)
-        except Exception as error:
-            raise RedactedError(type(error).__name__).with_traceback(error.__traceback__) from None
-
-
 def register_error_handlers(app: FastAPI) -> None:
-    app.add_middleware(_RedactionMiddleware)
+    app.add_middleware(RedactionMiddleware)
 
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:

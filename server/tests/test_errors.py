@@ -3,7 +3,7 @@ import traceback
 import httpx2
 import pytest
 
-from lusoma.errors import RedactedError
+from lusoma.redaction import RedactedError
 from tests.api_client import EMAIL, request_code
 
 
