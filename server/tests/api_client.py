@@ -1,13 +1,18 @@
 """Requests that many tests make."""
 
+import asyncio
 import json
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 import httpx2
+from websockets.asyncio.client import connect
 
 from lusoma.sync.schemas import PullResponse, PushResponse
 
 EMAIL = "student@example.com"
+# Shorter than the heartbeat interval, so that a heartbeat cannot pass for an announcement.
+_SOCKET_TIMEOUT_SECONDS = 50
 
 
 @dataclass
@@ -66,3 +71,14 @@ async def sign_in(client, mailer, *, email=EMAIL):
     response = await verify_code(client, email=email, code=mailer.last_code)
     body = response.raise_for_status().json()
     return Device(client, body["token"], body["userId"])
+
+
+@asynccontextmanager
+async def open_socket(url, token):
+    async with asyncio.timeout(_SOCKET_TIMEOUT_SECONDS), connect(url) as websocket:
+        await websocket.send(json.dumps({"token": token}))
+        yield websocket
+
+
+async def receive_message(websocket):
+    return json.loads(await websocket.recv())

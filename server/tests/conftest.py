@@ -2,7 +2,7 @@ import secrets
 
 import httpx2
 import pytest
-from sqlalchemy import create_engine, delete
+from sqlalchemy import create_engine
 
 from dev.services import (
     ServiceUnavailableError,
@@ -11,10 +11,10 @@ from dev.services import (
 )
 from dev.settings import get_test_redis_url
 from lusoma.app import create_app
-from lusoma.auth.models import SignInCode, User
 from lusoma.config import Settings
 from tests.api_client import sign_in
 from tests.fakes import FakeAssistantModel, FakeClock, FakeMailer, FakeTimetableReader
+from tests.rows import delete_all_rows
 
 
 @pytest.fixture(scope="session")
@@ -35,9 +35,7 @@ def engine(service_settings):
     """A synchronous engine on the test database, which is emptied after the test."""
     engine = create_engine(service_settings["database_url"])
     yield engine
-    with engine.begin() as connection:
-        connection.execute(delete(User))
-        connection.execute(delete(SignInCode))
+    delete_all_rows(engine)
     engine.dispose()
 
 

@@ -1,6 +1,6 @@
-"""Reads the database through the metadata, so that a new table is covered without an edit."""
+"""Accesses the database through the metadata, so that a new table is covered without an edit."""
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from lusoma.database import Base
 
@@ -16,3 +16,9 @@ def read_all_rows(engine):
 
 def count_all_rows(engine):
     return {name: len(rows) for name, rows in read_all_rows(engine).items()}
+
+
+def delete_all_rows(engine):
+    with engine.begin() as connection:
+        for table in Base.metadata.sorted_tables:
+            connection.execute(delete(table))

@@ -31,6 +31,8 @@ class PostgresqlProcess(ServiceProcess):
                 f"--port={self._port}",
                 "--listen_addresses=127.0.0.1",
                 "--unix_socket_directories=",
+                # As docs/deployment.md prescribes: an error's DETAIL line quotes the row.
+                "--log_error_verbosity=terse",
             ],
             ready_text="ready to accept connections",
             log_path=log_path,
