@@ -5,6 +5,9 @@ from dataclasses import dataclass
 from enum import Enum
 from typing import TypeVar
 
+import numpy as np
+from numpy.typing import ArrayLike
+
 Item = TypeVar("Item")
 
 
@@ -91,3 +94,9 @@ def group_connected(
             members.extend(neighbours)
         groups.append([items[index] for index in sorted(members)])
     return groups
+
+
+def find_runs(mask: ArrayLike) -> list[Span]:
+    """Return the maximal runs of true values in `mask`."""
+    edges = np.flatnonzero(np.diff(mask, prepend=False, append=False))
+    return [Span(low, high) for low, high in edges.reshape(-1, 2).tolist()]

@@ -9,9 +9,9 @@ from lusoma.scan.builtin.content.meetings import (
     Meeting,
     discard_noise,
     merge_touching,
-    unify_labels,
 )
 from lusoma.scan.builtin.content.phrases import split_phrases
+from lusoma.scan.builtin.content.spelling import unify_labels
 from lusoma.scan.builtin.geometry import Direction
 from lusoma.scan.builtin.layout.grid import place_grid_cells
 from lusoma.scan.builtin.layout.listing import place_list_rows
@@ -41,5 +41,11 @@ def _read_meetings(placements: list[Placement]) -> list[Meeting]:
             courses = parse_columns(placement.columns)
         else:
             courses = parse_courses(phrases, placement.cell.box.x.length)
-        meetings += [Meeting(placement.weekday, placement.time, course) for course in courses]
-    return discard_noise(unify_labels(meetings))
+        meetings += [
+            Meeting(placement.weekday, placement.time, course, placement.cell.box)
+            for course in courses
+        ]
+    courses = unify_labels([meeting.course for meeting in meetings])
+    return discard_noise(
+        [replace(meeting, course=course) for meeting, course in zip(meetings, courses, strict=True)]
+    )

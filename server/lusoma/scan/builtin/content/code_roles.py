@@ -12,6 +12,8 @@ from lusoma.scan.builtin.content.phrases import Phrase, Role
 from lusoma.scan.builtin.content.titles import is_emphasized
 
 MIN_TITLE_SIMILARITY = 70
+# Descenders alone make a line about 1.3 times as tall as a line of capitals.
+LARGER_TYPE_RATIO = 1.6
 
 
 def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
@@ -46,27 +48,35 @@ def _select_primary_code(phrases: list[Phrase], room_prefixes: set[str]) -> Code
 
 
 def _find_room_prefixes(cells: Sequence[list[Phrase]]) -> set[str]:
-    """Return the prefixes of codes that follow different titles: a course keeps its title."""
+    """Return the prefixes of codes that go with different titles: a course keeps its title."""
+    votes: dict[str, int] = defaultdict(int)
     titles_by_code: dict[tuple[str, str], list[str]] = defaultdict(list)
     for phrases in cells:
         for index, phrase in enumerate(phrases):
-            titles = [
-                other.text
-                for position, other in enumerate(phrases)
-                if other.role in (Role.TEXT, Role.CODE)
-                and (position < index or is_emphasized(other, phrase))
-                and not is_emphasized(phrase, other)
-            ]
-            is_followed_by_name = any(
-                other.line is phrase.line and other.role is Role.TEXT and len(other.text) > 4
-                for other in phrases[index + 1 :]
-            )
-            if phrase.code and titles and not is_followed_by_name:
-                titles_by_code[phrase.code.prefix, phrase.code.number].append(titles[0])
-    votes: dict[str, int] = defaultdict(int)
+            if phrase.code and (title := _find_rival_title(phrases, index)):
+                titles_by_code[phrase.code.prefix, phrase.code.number].append(title)
+            elif phrase.code:
+                votes[phrase.code.prefix] -= 1
     for (prefix, _), titles in titles_by_code.items():
-        if len(titles) > 1:
-            similarities = [fuzz.ratio(*pair) for pair in combinations(titles, 2)]
-            conflict_count = sum(value < MIN_TITLE_SIMILARITY for value in similarities)
-            votes[prefix] += 2 if 2 * conflict_count > len(similarities) else -1
+        conflicts = [fuzz.ratio(*pair) < MIN_TITLE_SIMILARITY for pair in combinations(titles, 2)]
+        if conflicts:
+            votes[prefix] += len(titles) if 2 * sum(conflicts) > len(conflicts) else -1
     return {prefix for prefix, vote in votes.items() if vote > 0}
+
+
+def _find_rival_title(phrases: list[Phrase], index: int) -> str | None:
+    """Return the text that would name the class if the code at `index` were its room."""
+    code, following = phrases[index], phrases[index + 1 :]
+    if any(
+        item.line is code.line and item.role is Role.TEXT and len(item.text) > 4
+        for item in following
+    ):
+        return None
+    rivals = [item for item in phrases[:index] if not is_emphasized(code, item)]
+    rivals += [
+        item
+        for item in following
+        if item.line.box.y.length > LARGER_TYPE_RATIO * code.line.box.y.length
+    ]
+    titles = (item.text for item in rivals if item.role is Role.TEXT and item.line.is_reliable)
+    return next((title for title in titles if len(title) > 1), None)

@@ -52,8 +52,8 @@ NON_COURSE_PREFIXES = frozenset(
 )
 
 _CODE_PATTERN = re.compile(
-    r"""(?<![A-Za-z\d])
-    (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?)
+    r"""(?<![A-Za-z\d_])
+    (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
     (?P<separator>\ ?[-–_]\ ?|\ |)
     (?P<number>\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}|\d\d)
     (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|-\d{3}(?![\d:.])|)
@@ -80,10 +80,16 @@ class Code:
 def find_codes(text: str) -> list[Code]:
     """Return everything in `text` that has the form of a course code. Some rooms have it too."""
     codes = []
-    for match in _CODE_PATTERN.finditer(text):
+    # In "CSL 2100bject" the last digit is the first letter of the name.
+    for match in _CODE_PATTERN.finditer(re.sub(r"(?<=\d{3})0(?=[a-z]{2})", "O", text)):
         prefix, separator, number, suffix = match.groups()
-        if sum(map(str.isupper, prefix)) > 1:
-            prefix = prefix.replace("l", "I")
+        if sum(map(str.isupper, prefix)) > 1 or prefix[0].isdigit():
+            prefix = re.sub(r"l|1$|^1(?=[A-Z]{2}$)", "I", prefix)
+        if not separator and re.search(r"[A-Z]{3}O$", prefix) and number.startswith("0"):
+            # Tesseract reads one zero twice when it cannot decide between "O" and "0".
+            prefix, number = prefix[:-1], number.zfill(3)
+        if len(number) == 2 and not separator and re.search(r"[A-Z]{2}[OISi]$", prefix):
+            prefix, number = prefix[:-1], prefix[-1].upper() + number
         is_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
         is_word = prefix.islower() and separator
         if not (is_short or is_word or prefix.upper() in NON_COURSE_PREFIXES):

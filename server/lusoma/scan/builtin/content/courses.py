@@ -7,7 +7,12 @@ from itertools import pairwise
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.phrases import Phrase, Role, clean_text, is_break
-from lusoma.scan.builtin.content.titles import group_paragraphs, join_phrases, select_title
+from lusoma.scan.builtin.content.titles import (
+    group_paragraphs,
+    is_emphasized,
+    join_phrases,
+    select_title,
+)
 from lusoma.scan.builtin.layout.placement import ColumnKind
 
 # Marks such as "***" are read as letters, but with less confidence than this.
@@ -21,8 +26,9 @@ class Course:
     name: str | None = None
     lecturer: str | None = None
     room: str | None = None
-    # Tesseract's confidence in the line that holds the label.
+    # Tesseract's confidence in the label.
     confidence: float = 100
+    is_room_reliable: bool = True
 
 
 def parse_courses(phrases: list[Phrase], cell_width: int) -> list[Course]:
@@ -78,8 +84,8 @@ def _parse_course(phrases: list[Phrase], cell_width: int) -> Course | None:
     label = [code] if code else title
     if label is None or is_break(join_phrases(label)):
         return None
-    confidence = label[0].line.confidence
-    if code is None and confidence < MIN_TITLE_CONFIDENCE:
+    confidence = label[0].confidence
+    if code is None and label[0].line.confidence < MIN_TITLE_CONFIDENCE:
         return None
     others = [paragraph for paragraph in paragraphs if paragraph is not title]
     return Course(
@@ -88,6 +94,7 @@ def _parse_course(phrases: list[Phrase], cell_width: int) -> Course | None:
         lecturer=_find_field(others, (Role.LECTURER, Role.TEXT, Role.BRACKETED)),
         room=_find_field(others, (Role.ROOM,)),
         confidence=confidence,
+        is_room_reliable=all(item.line.is_reliable for item in phrases if item.role is Role.ROOM),
     )
 
 
@@ -95,9 +102,13 @@ def _promote_abbreviation(phrases: list[Phrase]) -> list[Phrase]:
     """Read a leading "MATH 2" or "Physics Lab 2" as the course, though it has a room's form."""
     if not phrases or phrases[0].role not in (Role.ROOM, Role.NOTE):
         return phrases
-    has_title = any(item.role is Role.TEXT and len(item.text) > 4 for item in phrases)
+    has_title = any(
+        item.role is Role.TEXT and len(item.text) > 4 and not is_emphasized(phrases[0], item)
+        for item in phrases
+    )
     is_abbreviation = re.fullmatch(
-        r"(?i)(?!room|hall|lab|l?lt|online|group)[a-z][a-z &/]+[- ]*\d?", phrases[0].text
+        r"(?i)(?!room|hall|lab|l?lt|online|group)[a-z][a-z &/]+[- ]*(\d(st|nd|rd|th)?)?",
+        phrases[0].text,
     )
     if has_title or not is_abbreviation:
         return phrases

@@ -10,7 +10,7 @@ from rapidfuzz import fuzz
 from lusoma.scan.builtin.content.codes import Code, find_codes
 from lusoma.scan.builtin.layout.clock_times import extract_time_range
 from lusoma.scan.builtin.layout.weekdays import parse_day_label
-from lusoma.scan.builtin.text import TextLine
+from lusoma.scan.builtin.text import TextLine, compute_confidence
 
 
 class Role(Enum):
@@ -31,6 +31,12 @@ class Phrase:
     role: Role
     line: TextLine
     code: Code | None = None
+
+    @property
+    def confidence(self) -> float:
+        """Tesseract's confidence in those words of the line that make up this phrase."""
+        words = (word for word in self.line.words if fuzz.partial_ratio(word.text, self.text) > 70)
+        return compute_confidence(tuple(words) or self.line.words)
 
 
 BREAK_WORDS = ("break", "lunch", "recess", "interval", "lunchbreak", "teabreak", "shortbreak")
@@ -62,6 +68,7 @@ _NOTE_PATTERN = re.compile(
     r"|[A-Z]\d(?:[+/,&] ?[A-Z]\d)+|\d{1,2}[:.]\d\d ?(?i:[ap]m)?"
 )
 _BATCH_PATTERN = re.compile(r"(?:^|(?<=[ /,]))([A-HS](?:\d|[Il](?=-\w{2})) ?[-:] ?)(?=[A-Za-z]{2})")
+_STRAY_MARK_PATTERN = re.compile(r"\W*(?:[a-z]{1,2}|[A-Z])\W*")
 _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 _FIELD_LABEL_PATTERN = re.compile(
     r"(?i)^(?:lecturer|instructor|teacher|faculty|staff|venue|location|room|course|subject) ?: ?"
@@ -110,6 +117,8 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
     """Join a line to the previous one where a code, a bracket or a batch was wrapped."""
     joined: list[tuple[str, TextLine]] = []
     for line in lines:
+        if _STRAY_MARK_PATTERN.fullmatch(line.text) and not line.is_reliable:
+            continue
         previous, first_line = joined[-1] if joined else ("", line)
         is_below = first_line.box.x.is_aligned_with(line.box.x)
         is_wrapped_code = re.fullmatch(r"[A-Z]{2,5}-?", previous) and re.match(

@@ -7,6 +7,8 @@ from lusoma.scan.builtin.content.phrases import Phrase, Role
 
 # Strokes that are wider by this factor are bold or larger type.
 EMPHASIS_RATIO = 1.16
+# Thick strokes that are read with less confidence are an icon or a watermark.
+MIN_EMPHASIS_CONFIDENCE = 60
 # In line heights. A wider gap separates two fields.
 MAX_LINE_GAP = 1.1
 
@@ -16,7 +18,12 @@ _INITIALS_PATTERN = re.compile(r"[A-Z]{1,4}(?: ?[/,+] ?[A-Z]{1,4})*|(?:[A-Z][.,-
 
 
 def is_emphasized(phrase: Phrase, other: Phrase) -> bool:
-    return phrase.line.stroke_width > EMPHASIS_RATIO * other.line.stroke_width
+    is_legible = phrase.line.confidence >= MIN_EMPHASIS_CONFIDENCE
+    # The stroke width of two or three letters depends on which letters they are.
+    is_short = min(len(phrase.line.text), len(other.line.text)) <= 3
+    is_taller = phrase.line.box.y.length > 1.1 * other.line.box.y.length
+    ratio = EMPHASIS_RATIO**2 if is_short and not is_taller else EMPHASIS_RATIO
+    return is_legible and phrase.line.stroke_width > ratio * other.line.stroke_width
 
 
 def group_paragraphs(phrases: Sequence[Phrase], cell_width: int) -> list[list[Phrase]]:

@@ -9,8 +9,6 @@ from lusoma.scan.builtin.imaging.morphology import (
     apply_dilation,
     apply_opening,
     as_pixels,
-    label_components,
-    scale_image,
 )
 
 # Gray levels by which a stroke differs from its background. Sensor and JPEG noise stay below.
@@ -23,33 +21,6 @@ MINORITY_POLARITY_LIMIT = 0.3
 # In glyph heights: large enough that text covers less than half of the window.
 MEDIAN_WINDOW = 2.5
 MEDIAN_SAMPLING_STEP = 3
-
-# Longer side, in pixels, of the copy in which glyphs are measured.
-MEASUREMENT_SIZE = 2000
-THRESHOLD_WINDOW_PIXELS = 31
-MIN_GLYPH_PIXELS = 4
-# A day, a time and a course code take more glyphs than this.
-MIN_GLYPH_COUNT = 15
-
-
-def estimate_glyph_height(gray: Pixels) -> float | None:
-    """Return the typical glyph height in pixels, or None when `gray` holds too few glyphs."""
-    scale = min(1.0, MEASUREMENT_SIZE / max(gray.shape))
-    reduced = scale_image(gray, scale)
-    window = THRESHOLD_WINDOW_PIXELS / MEDIAN_WINDOW
-    _, statistics = label_components(binarize_ink(extract_ink(reduced, window), window))
-    _, _, widths, heights, areas = statistics[1:].T
-    is_glyph = (
-        (heights >= MIN_GLYPH_PIXELS)
-        & (heights < max(reduced.shape) / 15)
-        & (widths < 8 * heights)
-        & (heights < 4 * widths)
-        & (areas > widths * heights / 5)
-    )
-    if is_glyph.sum() < MIN_GLYPH_COUNT:
-        return None
-    # Weighting by width keeps specks from outnumbering the glyphs.
-    return float(np.median(np.repeat(heights[is_glyph], widths[is_glyph]))) / scale
 
 
 def extract_ink(gray: Pixels, glyph_height: float) -> Pixels:

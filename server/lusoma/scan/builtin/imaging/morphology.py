@@ -9,7 +9,7 @@ Pixels = NDArray[np.uint8]
 
 
 def as_pixels(array: MatLike | NDArray[np.bool_]) -> Pixels:
-    return np.asarray(array, dtype=np.uint8)
+    return np.asarray(array.view(np.uint8) if array.dtype == bool else array, dtype=np.uint8)
 
 
 def _apply(operation: int, image: Pixels, width: float, height: float) -> Pixels:
@@ -39,12 +39,3 @@ def scale_image(image: Pixels, factor: float) -> Pixels:
 
 def convert_to_gray(color: Pixels) -> Pixels:
     return as_pixels(cv2.cvtColor(color, cv2.COLOR_RGB2GRAY))
-
-
-def label_components(mask: Pixels) -> tuple[NDArray[np.int32], NDArray[np.int32]]:
-    """Return the label image and one row of left, top, width, height and area per label.
-
-    Label 0 is the background.
-    """
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
-    return np.asarray(labels, np.int32), np.asarray(statistics, np.int32)

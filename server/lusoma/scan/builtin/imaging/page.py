@@ -2,14 +2,15 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
-from lusoma.scan.builtin.imaging.ink import binarize_ink, estimate_glyph_height, extract_ink
+from lusoma.scan.builtin.geometry import Box, Span
+from lusoma.scan.builtin.imaging.ink import binarize_ink, extract_ink
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
-    apply_closing,
     apply_dilation,
-    apply_opening,
+    as_pixels,
     convert_to_gray,
 )
 from lusoma.scan.builtin.imaging.recognition import TextRecognizer
@@ -21,6 +22,7 @@ from lusoma.scan.builtin.imaging.segmentation import (
 )
 from lusoma.scan.builtin.imaging.separators import Separators, add_edges, find_rules
 from lusoma.scan.builtin.imaging.straighten import estimate_homography, warp_image
+from lusoma.scan.builtin.imaging.survey import survey_text
 
 # The page is scaled until its typical glyph height, in pixels, is in this range.
 MIN_GLYPH_HEIGHT = 16
@@ -28,10 +30,13 @@ MAX_GLYPH_HEIGHT = 22
 # These two limits bound the memory and the time of one scan.
 MAX_PAGE_PIXELS = 8_000_000
 MAX_LINE_COUNT = 1500
+QUARTER_TURN = np.array([[0.0, 1, 0], [-1, 0, 0], [0, 0, 1]])
 ORIENTATION_SAMPLE_SIZE = 6
-# Upside-down text never reaches the first confidence, and text in any rotation reaches the second.
+# Mean confidences: upside-down text never reaches the first, nor sideways text the second, and
+# a page that stays below the third in every rotation has no text.
 UPRIGHT_CONFIDENCE = 80
-MIN_TEXT_CONFIDENCE = 30
+HORIZONTAL_CONFIDENCE = 62
+MIN_TEXT_CONFIDENCE = 35
 
 
 @dataclass(frozen=True)
@@ -39,60 +44,82 @@ class Page:
     color: Pixels
     lines: list[LineImage]
     separators: Separators
-    is_sideways: bool
 
 
 def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
     """Straighten, scale, orient and segment the RGB image `color`. None means it has no text."""
     gray = convert_to_gray(color)
-    source_height = estimate_glyph_height(gray)
-    if source_height is None:
+    survey = survey_text(gray)
+    if survey is None:
         return None
-    color, scale = warp_image(
-        color,
-        estimate_homography(gray),
-        scale=min(max(source_height, MIN_GLYPH_HEIGHT), MAX_GLYPH_HEIGHT) / source_height,
-        max_pixel_count=MAX_PAGE_PIXELS,
-    )
-    glyph_height = source_height * scale
-    page = segment_page(color, glyph_height)
-    if page.is_sideways:
-        color = np.ascontiguousarray(np.rot90(color))
-        page = segment_page(color, glyph_height)
-    sample = _sample_lines(page.lines)
-    upright = recognizer.measure_legibility(sample, quarter_turns=0)
-    if upright >= UPRIGHT_CONFIDENCE:
-        return page
-    inverted = recognizer.measure_legibility(sample, quarter_turns=2)
-    if max(upright, inverted) < MIN_TEXT_CONFIDENCE:
-        return None
-    if inverted > upright:
-        return segment_page(np.ascontiguousarray(np.rot90(color, 2)), glyph_height)
-    return page
+    homography = estimate_homography(gray)
+    best_confidence, best_page = float(MIN_TEXT_CONFIDENCE), None
+    for is_sideways in (survey.is_sideways, not survey.is_sideways):
+        source_height = survey.glyph_width if is_sideways else survey.glyph_height
+        straightened, scale = warp_image(
+            color,
+            QUARTER_TURN @ homography if is_sideways else homography,
+            scale=min(max(source_height, MIN_GLYPH_HEIGHT), MAX_GLYPH_HEIGHT) / source_height,
+            max_pixel_count=MAX_PAGE_PIXELS,
+        )
+        confidence, page = _turn_upright(
+            segment_page(straightened, source_height * scale), recognizer
+        )
+        if confidence > best_confidence:
+            best_confidence, best_page = confidence, page
+        if confidence >= HORIZONTAL_CONFIDENCE:
+            break
+    return best_page
 
 
 def segment_page(color: Pixels, glyph_height: float) -> Page:
     ink = extract_ink(convert_to_gray(color), glyph_height)
     strokes = binarize_ink(ink, glyph_height)
-    rules = find_rules(strokes, glyph_height)
+    rules = find_rules(ink, strokes, glyph_height)
     rule_mask = rules.horizontal | rules.vertical
-    glyphs = select_glyphs(strokes, rule_mask, glyph_height)
+    glyphs = select_glyphs(ink, strokes, rule_mask, glyph_height)
     separators = add_edges(rules, color, glyphs, glyph_height)
     boxes = find_line_boxes(glyphs, separators, glyph_height)
     if len(boxes) > MAX_LINE_COUNT:
-        return Page(color, [], separators, is_sideways=False)
+        return Page(color, [], separators)
     ink[apply_dilation(rule_mask, 3, 3) > glyphs] = 0
-    return Page(
-        color, crop_lines(boxes, ink, separators), separators, _is_sideways(glyphs, glyph_height)
-    )
+    return Page(color, crop_lines(boxes, ink, glyphs, separators, glyph_height), separators)
 
 
-def _is_sideways(glyphs: Pixels, glyph_height: float) -> bool:
-    """Return whether closing the letter spacing forms more vertical words than horizontal ones."""
-    spacing, word_length = 0.4 * glyph_height, 2.5 * glyph_height
-    horizontal = apply_opening(apply_closing(glyphs, spacing, 1), word_length, 1)
-    vertical = apply_opening(apply_closing(glyphs, 1, spacing), 1, word_length)
-    return bool(np.count_nonzero(vertical) > np.count_nonzero(horizontal))
+def _turn_upright(page: Page, recognizer: TextRecognizer) -> tuple[float, Page]:
+    """Return `page` or its half turn, whichever is more legible, with that legibility."""
+    sample = _sample_lines(page.lines)
+    upright = recognizer.measure_legibility(sample, quarter_turns=0)
+    if upright < UPRIGHT_CONFIDENCE:
+        inverted = recognizer.measure_legibility(sample, quarter_turns=2)
+        if inverted > upright:
+            return inverted, _invert_page(page)
+    return upright, page
+
+
+def _invert_page(page: Page) -> Page:
+    height, width = page.color.shape[:2]
+
+    def invert_pixels(pixels: Pixels) -> Pixels:
+        return as_pixels(cv2.rotate(pixels, cv2.ROTATE_180))
+
+    def invert_box(box: Box) -> Box:
+        return Box(
+            Span(width - box.x.high, width - box.x.low),
+            Span(height - box.y.high, height - box.y.low),
+        )
+
+    lines = [
+        LineImage(
+            invert_box(line.box),
+            invert_pixels(line.ink),
+            invert_box(line.crop_box),
+            line.is_vertical,
+        )
+        for line in page.lines
+    ]
+    masks = page.separators.horizontal, page.separators.vertical
+    return Page(invert_pixels(page.color), lines, Separators(*map(invert_pixels, masks)))
 
 
 def _sample_lines(lines: list[LineImage]) -> list[LineImage]:

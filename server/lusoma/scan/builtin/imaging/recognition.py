@@ -13,6 +13,7 @@ from tesserocr import PSM, RIL, PyTessBaseAPI, iterate_level
 from lusoma.scan.builtin.geometry import Span
 from lusoma.scan.builtin.imaging.morphology import Pixels, as_pixels, scale_image
 from lusoma.scan.builtin.imaging.segmentation import LineImage
+from lusoma.scan.builtin.imaging.typeface import measure_stroke_width, restore_capitals
 from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE, TextLine, Word, compute_confidence
 
 # tesserocr's stubs give its enumeration members no type.
@@ -20,7 +21,9 @@ SINGLE_LINE = cast(PSM, PSM.SINGLE_LINE)
 RAW_LINE = cast(PSM, PSM.RAW_LINE)
 WORD_LEVEL = cast(RIL, RIL.WORD)
 
-BORDER_PIXELS = 8
+# In pixels. Tesseract reads a wide border at the ends of a line as punctuation.
+VERTICAL_BORDER = 7
+HORIZONTAL_BORDER = 1
 TIME_CHARACTERS = "0123456789:.- AMPampto"
 
 
@@ -33,12 +36,12 @@ class RecognitionPass:
 
 
 TEXT_PASSES = (
-    RecognitionPass(30, SINGLE_LINE, sharpening=0.8),
-    RecognitionPass(32, RAW_LINE, sharpening=1.5),
+    RecognitionPass(30, SINGLE_LINE, sharpening=0.9),
+    RecognitionPass(34, RAW_LINE),
 )
 TIME_PASSES = (
     RecognitionPass(40, SINGLE_LINE, sharpening=2.0, whitelist=TIME_CHARACTERS),
-    RecognitionPass(24, RAW_LINE, whitelist=TIME_CHARACTERS),
+    RecognitionPass(22, RAW_LINE, sharpening=0.9, whitelist=TIME_CHARACTERS),
 )
 
 
@@ -78,7 +81,7 @@ class TextRecognizer:
         )
 
     def _read_line(self, image: LineImage) -> TextLine:
-        stroke_width = _measure_stroke_width(image.ink)
+        stroke_width = measure_stroke_width(image.ink)
         if image.is_vertical:
             readings = [self._recognize(_rotate(image, turns), TEXT_PASSES[0]) for turns in (1, 3)]
             best = max(readings, key=compute_confidence)
@@ -90,6 +93,8 @@ class TextRecognizer:
             if compute_confidence(readings[-1]) >= RELIABLE_CONFIDENCE:
                 break
         best, *others = sorted(readings, key=compute_confidence, reverse=True)
+        if len(best) == 1:
+            best = (replace(best[0], text=restore_capitals(best[0].text, image.ink)),)
         return TextLine(best, image.box, stroke_width, tuple(map(_join_words, others)))
 
     def _recognize(self, image: LineImage, step: RecognitionPass) -> tuple[Word, ...]:
@@ -106,7 +111,7 @@ class TextRecognizer:
             if result.Empty(WORD_LEVEL) or not (text := result.GetUTF8Text(WORD_LEVEL).strip()):
                 continue
             left, right = (
-                image.crop_box.x.low + round((position - BORDER_PIXELS) / scale)
+                image.crop_box.x.low + round((position - HORIZONTAL_BORDER) / scale)
                 for position in result.BoundingBox(WORD_LEVEL)[::2]
             )
             words.append(Word(text, Span(left, right), result.Confidence(WORD_LEVEL)))
@@ -117,13 +122,6 @@ def _rotate(image: LineImage, quarter_turns: int) -> LineImage:
     return replace(image, ink=np.ascontiguousarray(np.rot90(image.ink, quarter_turns)))
 
 
-def _measure_stroke_width(ink: Pixels) -> float:
-    """Return twice the area of the strokes divided by their perimeter."""
-    values = np.clip(ink.astype(np.float32) - 0.2 * ink.max(), 0, None)
-    perimeter = np.hypot(*np.gradient(values)).sum()
-    return float(2 * values.sum() / max(perimeter, 1))
-
-
 def _join_words(words: tuple[Word, ...]) -> str:
     return " ".join(word.text for word in words)
 
@@ -131,8 +129,9 @@ def _join_words(words: tuple[Word, ...]) -> str:
 def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
     """Return `ink` as sharpened black text on white, with a border."""
     values = ink.astype(np.float32)
-    values += step.sharpening * (values - cv2.GaussianBlur(values, (0, 0), step.line_height / 15))
+    values += step.sharpening * (values - cv2.GaussianBlur(values, (0, 0), step.line_height / 9))
     background, foreground = np.percentile(values, (35, 98))
     background = max(background, 0)
     darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
-    return np.pad(as_pixels(255 - 255 * darkness), BORDER_PIXELS, constant_values=255)
+    border = ((VERTICAL_BORDER, VERTICAL_BORDER), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
+    return np.pad(as_pixels(255 - 255 * darkness), border, constant_values=255)

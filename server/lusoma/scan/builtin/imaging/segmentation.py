@@ -2,24 +2,35 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
-from lusoma.scan.builtin.geometry import Box, Span, enclose_boxes, group_connected
+from lusoma.scan.builtin.geometry import (
+    Box,
+    Span,
+    enclose_boxes,
+    enclose_spans,
+    find_runs,
+    group_connected,
+)
+from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
+    apply_closing,
     apply_dilation,
     as_pixels,
-    label_components,
 )
 from lusoma.scan.builtin.imaging.separators import Separators
 
 MIN_LINE_HEIGHT = 0.42
 MAX_GLYPH_HEIGHT = 6.0
+# As shares of the usual glyph's contrast. Fainter marks are noise, or pieces of a faint rule.
+MIN_CONTRAST = 0.2
+MIN_THIN_CONTRAST = 0.33
 # Each glyph reaches this share of its own height to both sides: across a space, not a column gap.
 GLYPH_REACH = 0.6
 # A pixel row with less than this share of a line's typical ink separates two touching lines.
 LINE_GAP_DENSITY = 0.25
-MIN_VERTICAL_GLYPH_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -31,14 +42,22 @@ class LineImage:
     is_vertical: bool
 
 
-def select_glyphs(strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Pixels:
+def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Pixels:
     """Return `strokes` without rules, fragments of rules, specks and pictures."""
-    labels, statistics = label_components(as_pixels(strokes > rule_mask))
-    _, _, widths, heights, areas = statistics.T
-    touches_rule = np.zeros(len(statistics), bool)
-    touches_rule[labels[apply_dilation(rule_mask, 3, 3) > rule_mask]] = True
-    is_fragment = touches_rule & (np.minimum(widths, heights) <= 2) & (areas < glyph_height)
-    is_horizontal_bar = (widths > 2 * glyph_height) & (heights < MIN_LINE_HEIGHT * glyph_height)
+    components = find_components(as_pixels(strokes > rule_mask))
+    widths, heights, areas = components.widths, components.heights, components.areas
+    contrasts = components.compute_means(ink)
+    is_letter_sized = np.minimum(widths, heights) > 0.5 * glyph_height
+    usual_contrast = np.median(contrasts[is_letter_sized]) if is_letter_sized.any() else 0
+    is_thin = np.minimum(widths, heights) < 0.3 * glyph_height
+    is_faint = contrasts < usual_contrast * np.where(is_thin, MIN_THIN_CONTRAST, MIN_CONTRAST)
+    touches_rule = components.compute_means(apply_dilation(rule_mask, 3, 3)) > 0
+    is_fragment = is_faint | (
+        touches_rule & (np.minimum(widths, heights) <= 2) & (areas < glyph_height)
+    )
+    is_horizontal_bar = (widths > 2 * glyph_height) & (
+        heights < 0.8 * MIN_LINE_HEIGHT * glyph_height
+    )
     is_vertical_bar = (heights > 1.7 * glyph_height) & (heights > 10 * widths)
     is_frame = (heights > 2 * glyph_height) & (areas < 0.12 * widths * heights)
     is_glyph = (
@@ -46,19 +65,15 @@ def select_glyphs(strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Pi
         & (areas > 2)
         & ~(is_fragment | is_horizontal_bar | is_vertical_bar | is_frame)
     )
-    is_glyph[0] = False
-    return as_pixels(is_glyph.take(labels))
+    return components.draw_mask(is_glyph)
 
 
 def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float) -> list[Box]:
     """Return a box for each horizontal run of `glyphs` that no separator crosses."""
-    _, statistics = label_components(glyphs)
     glyph_boxes = [
         part
-        for left, top, width, height, _ in statistics[1:].tolist()
-        for part in _split_touching_lines(
-            Box(Span(left, left + width), Span(top, top + height)), glyphs, glyph_height
-        )
+        for box in find_components(glyphs).list_boxes()
+        for part in _split_touching_lines(box, glyphs, glyph_height)
     ]
     bands = np.zeros_like(glyphs)
     for box in glyph_boxes:
@@ -67,19 +82,22 @@ def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float)
     bands[separators.vertical > 0] = 0
     for box in glyph_boxes:
         bands[box.y.center, box.x.low : box.x.high] = 1
-    band_labels, _ = label_components(bands)
+    _, band_labels = cv2.connectedComponents(bands)
     groups: dict[int, list[Box]] = {}
     for box in glyph_boxes:
         groups.setdefault(int(band_labels[box.y.center, box.x.center]), []).append(box)
-    return [
+    boxes = [
         part
         for group in groups.values()
         if max(box.y.length for box in group) >= MIN_LINE_HEIGHT * glyph_height
         for part in _split_touching_lines(enclose_boxes(group), glyphs, glyph_height)
     ]
+    return _merge_overlapping(boxes)
 
 
-def crop_lines(boxes: list[Box], ink: Pixels, separators: Separators) -> list[LineImage]:
+def crop_lines(
+    boxes: list[Box], ink: Pixels, glyphs: Pixels, separators: Separators, glyph_height: float
+) -> list[LineImage]:
     """Crop each of `boxes`, after joining the single glyphs of a rotated word."""
 
     def are_stacked(first: Box, second: Box) -> bool:
@@ -89,14 +107,40 @@ def crop_lines(boxes: list[Box], ink: Pixels, separators: Separators) -> list[Li
         is_separated = separators.horizontal[upper:lower, first.x.center].any()
         return first.x.is_aligned_with(second.x) and not is_separated
 
-    lines = [_crop_line(box, ink, is_vertical=False) for box in boxes if not _is_narrow(box)]
+    lines = []
     for stack in group_connected([box for box in boxes if _is_narrow(box)], are_stacked):
         outline = enclose_boxes(stack)
-        if outline.y.length > 2.2 * outline.x.length and len(stack) >= MIN_VERTICAL_GLYPH_COUNT:
+        if outline.y.length > 2.2 * outline.x.length and outline.x.length > 0.7 * glyph_height:
+            outline = _extend_vertically(outline, glyphs, separators)
             lines.append(_crop_line(outline, ink, is_vertical=True))
+            boxes = [box for box in boxes if not outline.contains_center(box)]
+    return lines + [_crop_line(box, ink, is_vertical=False) for box in boxes]
+
+
+def _extend_vertically(box: Box, glyphs: Pixels, separators: Separators) -> Box:
+    """Extend the rotated word `box` over the glyphs that were too flat to count as lines."""
+    column = apply_closing(glyphs[:, box.x.low : box.x.high], 1, box.x.length / 2).any(axis=1)
+    runs = find_runs(column & (separators.horizontal[:, box.x.center] == 0))
+    return Box(box.x, enclose_spans([box.y, *(run for run in runs if run.is_aligned_with(box.y))]))
+
+
+def _merge_overlapping(boxes: list[Box]) -> list[Box]:
+    """Join the parts of a line that overlap, and drop detached descenders."""
+    finished: list[Box] = []
+    active: list[Box] = []
+    for box in sorted(boxes, key=lambda box: box.x.low):
+        finished += [other for other in active if other.x.high <= box.x.low]
+        active = [other for other in active if other.x.high > box.x.low]
+        for index, other in enumerate(active):
+            shorter, taller = sorted((box.y.length, other.y.length))
+            if other.y.is_aligned_with(box.y) and taller < 1.5 * shorter:
+                active[index] = enclose_boxes((other, box))
+                break
+            if other.y.measure_overlap(box.y) > box.y.length / 4 and other.x.high > box.x.high:
+                break
         else:
-            lines.extend(_crop_line(box, ink, is_vertical=False) for box in stack)
-    return lines
+            active.append(box)
+    return finished + active
 
 
 def _is_narrow(box: Box) -> bool:

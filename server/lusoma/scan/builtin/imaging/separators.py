@@ -5,6 +5,8 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from lusoma.scan.builtin.geometry import Box
+from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
@@ -12,7 +14,6 @@ from lusoma.scan.builtin.imaging.morphology import (
     apply_dilation,
     apply_opening,
     as_pixels,
-    label_components,
 )
 
 # Longer than the strokes of a heading's glyphs.
@@ -21,6 +22,9 @@ MIN_RULE_LENGTH = 5.0
 MIN_JOINED_RULE_LENGTH = 1.9
 # A longer run that is thicker than this is a blurred word.
 MAX_RULE_THICKNESS = 0.55
+MAX_WORD_LENGTH = 20
+# In gray levels. Fainter rules are found as edges.
+MIN_RULE_CONTRAST = 24
 MIN_EDGE_LENGTH = 2.0
 # Gray levels across an edge. Alternating row fills differ by as little as this.
 MIN_EDGE_CONTRAST = 3
@@ -38,18 +42,25 @@ class Separators:
     vertical: Pixels
 
 
-def find_rules(strokes: Pixels, glyph_height: float) -> Separators:
-    """Return the parts of the binary image `strokes` that are printed rules."""
+def find_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Separators:
+    """Return the printed rules of `ink`, whose binary form is `strokes`."""
+    length = MIN_RULE_LENGTH * glyph_height
     # Thickening first keeps a thin rule whole where it steps to the next pixel row or column.
-    runs = apply_opening(apply_dilation(strokes, 1, 3), MIN_RULE_LENGTH * glyph_height, 1)
+    runs = apply_opening(apply_dilation(strokes, 1, 3), length, 1)
     horizontal = _discard_word_runs(runs, strokes, glyph_height)
-    labels, statistics = label_components(
-        apply_opening(apply_dilation(strokes, 3, 1), 1, MIN_JOINED_RULE_LENGTH * glyph_height)
-    )
-    is_rule = statistics[:, cv2.CC_STAT_HEIGHT] >= MIN_RULE_LENGTH * glyph_height
-    is_rule[labels[horizontal > 0]] = True
-    is_rule[0] = False
-    return Separators(horizontal, as_pixels(is_rule.take(labels)))
+    horizontal |= apply_opening(_find_uniform_runs(apply_dilation(ink, 1, 3), length, 1), length, 1)
+
+    length = MIN_JOINED_RULE_LENGTH * glyph_height
+    faint = _find_uniform_runs(apply_dilation(ink, 3, 1), 1, length)
+    runs = apply_opening(apply_dilation(strokes, 3, 1), 1, length)
+    runs |= apply_opening(faint | horizontal, 1, length)
+    components = find_components(runs)
+    is_long = components.heights >= MIN_RULE_LENGTH * glyph_height
+    is_joined = components.compute_means(horizontal) > 0
+    # A blurred, rotated word is a long run too, but a thick one.
+    is_thin = components.areas < MAX_RULE_THICKNESS * glyph_height * components.heights
+    is_word = ~is_thin & (components.heights < MAX_WORD_LENGTH * glyph_height)
+    return Separators(horizontal, components.draw_mask(is_joined | (is_long & ~is_word)))
 
 
 def add_edges(rules: Separators, color: Pixels, glyphs: Pixels, glyph_height: float) -> Separators:
@@ -65,21 +76,26 @@ def add_edges(rules: Separators, color: Pixels, glyphs: Pixels, glyph_height: fl
     )
 
 
+def _find_uniform_runs(ink: Pixels, width: float, height: float) -> Pixels:
+    """Return where `ink` is even along a run, as on a rule that is fainter than the text by it."""
+    level = apply_opening(ink, width, height)
+    return as_pixels((level > MIN_RULE_CONTRAST + estimate_noise(ink)) & (level > ink // 2))
+
+
 def _discard_word_runs(runs: Pixels, strokes: Pixels, glyph_height: float) -> Pixels:
     """Drop the horizontal runs that are touching glyphs, which have strokes along most of them."""
-    labels, statistics = label_components(runs)
-    rules = runs.copy()
-    for label, (left, top, width, height, area) in enumerate(statistics[1:].tolist(), start=1):
-        if width > 4 * MIN_RULE_LENGTH * glyph_height:
+    components = find_components(runs)
+    is_rule = components.widths > MAX_WORD_LENGTH * glyph_height
+    for index, box in enumerate(components.list_boxes()):
+        if is_rule[index]:
             continue
-        region = np.s_[max(0, top - 1) : top + height + 1, left : left + width]
-        run = as_pixels(labels[region] == label)
+        region = Box(box.x, box.y.expand(1)).slices
+        run = runs[region]
         attached_strokes = (apply_dilation(run, 1, 3) - run) & strokes[region]
-        is_thick = area / width > MAX_RULE_THICKNESS * glyph_height
-        is_solid = (run & strokes[region]).sum(axis=1).max() >= width - 2
-        if (attached_strokes.any(axis=0).mean() > 0.25 or is_thick) and not is_solid:
-            rules[region] -= run
-    return rules
+        is_thin = components.areas[index] < MAX_RULE_THICKNESS * glyph_height * box.x.length
+        is_solid = (run & strokes[region]).sum(axis=1).max() >= box.x.length - 2
+        is_rule[index] = is_thin and (is_solid or attached_strokes.any(axis=0).mean() < 0.25)
+    return components.draw_mask(is_rule)
 
 
 def _transpose(image: Pixels) -> Pixels:
@@ -91,5 +107,7 @@ def _find_horizontal_edges(color: Pixels, text: Pixels, glyph_height: float) -> 
     averaged = cv2.blur(color, (int(glyph_height) | 1, 1))
     gradient = cv2.morphologyEx(averaged, cv2.MORPH_GRADIENT, np.ones((3, 1), np.uint8))
     contrast = as_pixels(cv2.cvtColor(gradient, cv2.COLOR_RGB2GRAY))
+    # The edge of a shadow is gradual, so removing wide gradients leaves the printed edges.
+    contrast -= apply_opening(contrast, 1, glyph_height)
     is_edge = (contrast >= MIN_EDGE_CONTRAST + estimate_noise(contrast) // 2) & (text == 0)
     return apply_opening(as_pixels(is_edge), MIN_EDGE_LENGTH * glyph_height, 1)

@@ -4,9 +4,8 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 import numpy as np
-from numpy.typing import NDArray
 
-from lusoma.scan.builtin.geometry import Box, Direction, Span
+from lusoma.scan.builtin.geometry import Box, Direction, Span, find_runs
 from lusoma.scan.builtin.layout.sheet import Sheet
 
 # The share of the table that a separator crosses when it divides two unruled labels.
@@ -43,12 +42,6 @@ def find_bands(sheet: Sheet, labels: Sequence[Box], direction: Direction, body: 
         if highs[-1] > spans[-1].center + reach:
             highs[-1] = min(highs[-1], max(lows[-1] + pitch, spans[-1].center + pitch // 2))
     return [Span(low, high) for low, high in zip(lows, highs, strict=True)]
-
-
-def find_runs(mask: NDArray[np.bool_]) -> list[Span]:
-    """Return the maximal runs of true values in `mask`."""
-    edges = np.flatnonzero(np.diff(mask, prepend=False, append=False))
-    return [Span(low, high) for low, high in edges.reshape(-1, 2).tolist()]
 
 
 def _find_boundary(sheet: Sheet, between: Span, direction: Direction, body: Span) -> int:

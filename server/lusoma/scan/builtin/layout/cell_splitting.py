@@ -15,7 +15,7 @@ from lusoma.scan.builtin.text import enclose_lines
 
 # A coloured block differs from the table by this much in hue or in brightness, in RGB levels.
 MIN_BLOCK_TINT = 14
-MIN_BLOCK_CONTRAST = 70
+MIN_BLOCK_CONTRAST = 110
 
 
 def split_cell(cell: Cell, cuts: Sequence[int], direction: Direction) -> list[Cell]:
@@ -34,9 +34,10 @@ def split_cell(cell: Cell, cuts: Sequence[int], direction: Direction) -> list[Ce
 def list_inner_boundaries(bands: Sequence[Span], span: Span) -> list[int]:
     """Return the positions between those neighbouring `bands` that `span` covers."""
     return [
-        (first.high + second.low) // 2
+        position
         for first, second in pairwise(bands)
         if span.is_aligned_with(first) and span.is_aligned_with(second)
+        if span.low < (position := (first.high + second.low) // 2) < span.high
     ]
 
 
@@ -78,7 +79,13 @@ def split_at_slots(
     parts = split_cell(cell, boundaries, direction)
     if len(parts) > 1 and _are_separate_classes(parts, direction, sheet.line_height):
         return parts
-    if _is_colored_block(sheet, cell.box, table):
+    if fill_changes := _find_fill_changes(sheet, cell.box, boundaries, direction):
+        return [
+            result
+            for part in split_cell(cell, fill_changes, direction)
+            for result in split_at_slots(sheet, part, axis, direction, table)
+        ]
+    if _differ_in_fill(sheet, cell.box, table):
         return [cell]
     across = direction.perpendicular
     coverage = np.maximum(
@@ -96,12 +103,28 @@ def split_at_slots(
 
 def _are_separate_classes(parts: list[Cell], direction: Direction, line_height: float) -> bool:
     spans = [enclose_lines(part.lines).get_span(direction) for part in parts]
-    if any(second.low - first.high < line_height for first, second in pairwise(spans)):
+    min_gap = line_height if direction is Direction.VERTICAL else 0
+    if any(second.low - first.high < min_gap for first, second in pairwise(spans)):
         return False
     are_repeated = len({part.text for part in parts}) == 1
     return are_repeated or all(find_codes(part.text) for part in parts)
 
 
-def _is_colored_block(sheet: Sheet, box: Box, table: Box) -> bool:
-    difference = sheet.measure_fill(box) - sheet.measure_fill(table)
+def _find_fill_changes(
+    sheet: Sheet, box: Box, boundaries: list[int], direction: Direction
+) -> list[int]:
+    span = box.get_span(direction)
+    parts = [
+        box.replace_span(direction, Span(*ends))
+        for ends in pairwise([span.low, *boundaries, span.high])
+    ]
+    return [
+        position
+        for position, neighbours in zip(boundaries, pairwise(parts), strict=True)
+        if _differ_in_fill(sheet, *neighbours)
+    ]
+
+
+def _differ_in_fill(sheet: Sheet, first: Box, second: Box) -> bool:
+    difference = sheet.measure_fill(first) - sheet.measure_fill(second)
     return bool(np.ptp(difference) > MIN_BLOCK_TINT or abs(difference.mean()) > MIN_BLOCK_CONTRAST)

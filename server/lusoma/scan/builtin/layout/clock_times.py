@@ -13,8 +13,12 @@ EARLIEST_START = 6 * MINUTES_PER_HOUR
 USUAL_START = 7 * MINUTES_PER_HOUR
 MAX_DURATION = 10 * MINUTES_PER_HOUR
 
-_MERIDIEM = r"[ap]\.? ?m\b\.?|[ap]m|noon|nn\b|(?<=\d)[ap]\b"
-_TIME = rf"(\d{{1,2}}?)(?:(?: ?[:.,;h] ?)?([0-5]\d)(?::00)?)?(?!\d) ?(?:({_MERIDIEM})|hrs?\b)?"
+_MERIDIEM = r"[ap]\.? ?m\b\.?|[ap]m|noon|nn\b|(?<=\d\d)[ap]\b"
+_MINUTE_SEPARATOR = r" ?[:.,;h] ?|[- ](?=[1-5][05] ?[ap]m)(?!10)| (?=00)|-(?=00)"
+_TIME = (
+    rf"(\d{{1,2}}?)(?:(?:{_MINUTE_SEPARATOR})?([0-5]\d)(?::00)?)?(?!\d)"
+    rf" ?(?:({_MERIDIEM})|hrs?\b)?"
+)
 _TIME_PATTERN = re.compile(rf"(?<![\d/]){_TIME}", re.IGNORECASE)
 _RANGE_PATTERN = re.compile(
     rf"(?<![\w/.])(?P<start>{_TIME}) ?(?P<separator>[-–—~]+|to|) ?(?P<end>{_TIME})(?![-/]\d)",
@@ -55,7 +59,7 @@ class PrintedTime:
 
 def parse_times(text: str) -> list[PrintedTime]:
     """Return both ends of the first range in the label `text`, or else its single times."""
-    text = _repair_digits(text)
+    text = repair_digits(text)
     for match in _RANGE_PATTERN.finditer(text):
         if match["separator"] and (ends := _parse_range(match)):
             return list(ends)
@@ -68,12 +72,12 @@ def parse_times(text: str) -> list[PrintedTime]:
 
 
 def remove_times(text: str) -> str:
-    return _TIME_PATTERN.sub(" ", _repair_digits(text))
+    return _TIME_PATTERN.sub(" ", repair_digits(text))
 
 
 def extract_time_range(text: str) -> tuple[TimeRange | None, str]:
     """Return the range that the running `text` states explicitly, and `text` without it."""
-    repaired = _repair_digits(text)
+    repaired = repair_digits(text)
     position = 0
     while match := _RANGE_PATTERN.search(repaired, position):
         position = match.start() + 1
@@ -103,7 +107,7 @@ def format_time(minutes: int) -> str:
     return f"{hour:02}:{minute:02}"
 
 
-def _repair_digits(text: str) -> str:
+def repair_digits(text: str) -> str:
     return _MISREAD_DIGITS_PATTERN.sub(lambda match: match[0].translate(_DIGIT_REPAIRS), text)
 
 

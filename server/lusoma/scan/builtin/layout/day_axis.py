@@ -10,6 +10,7 @@ from lusoma.scan.builtin.layout.weekdays import (
     DAY_NAMES,
     measure_day_similarity,
     parse_day_label,
+    parse_weekday,
     shift_weekday,
 )
 from lusoma.scan.builtin.text import enclose_lines
@@ -18,12 +19,16 @@ from lusoma.scan.builtin.text import enclose_lines
 MIN_EXPECTED_DAY_SIMILARITY = 50
 WORKING_WEEK_INITIALS = ("mtwtf", "mtwrf")
 FRIDAY = 5
+# No day takes this many times the usual distance between two labels.
+MAX_PITCH_RATIO = 4
 
 
 @dataclass(frozen=True)
 class DayLabel:
     weekday: int
     box: Box
+    # False for a short or unreliable reading, which stray marks produce too.
+    is_certain: bool = True
 
 
 @dataclass(frozen=True)
@@ -38,17 +43,16 @@ class DayAxis:
 
 def find_day_labels(sheet: Sheet) -> list[DayLabel]:
     """Return the lines that name one day, and the cells that spell one downwards."""
-    letters = [line for line in sheet.lines if len(line.text) == 1]
-    candidates = [(line.box, (line.text, *line.alternatives)) for line in sheet.lines] + [
-        (enclose_lines(cell.lines), (cell.text.replace(" ", ""),))
-        for cell in sheet.group_cells(letters)
-        if len(cell.lines) > 2
-    ]
     labels = []
-    for box, readings in candidates:
-        weekdays = next(filter(None, map(parse_day_label, readings)), [])
+    for line in sheet.lines:
+        weekdays = next(filter(None, map(parse_day_label, (line.text, *line.alternatives))), [])
+        letter_count = sum(map(str.isalpha, line.text))
         if len(weekdays) == 1:
-            labels.append(DayLabel(weekdays[0], box))
+            is_certain = letter_count > 4 or (letter_count > 2 and line.is_reliable)
+            labels.append(DayLabel(weekdays[0], line.box, is_certain))
+    for cell in sheet.group_cells([line for line in sheet.lines if len(line.text) == 1]):
+        if len(cell.lines) > 2 and (weekday := parse_weekday(cell.text)):
+            labels.append(DayLabel(weekday, enclose_lines(cell.lines)))
     return labels
 
 
@@ -63,7 +67,8 @@ def find_day_axes(sheet: Sheet, direction: Direction) -> list[DayAxis]:
             (_select_aligned(remaining, label.box, direction) for label in remaining), key=len
         )
         remaining = [label for label in remaining if label not in run]
-        if not runs or len({label.weekday for label in run}) > 2:
+        run = _discard_strays(run, direction)
+        if (run and not runs) or len({label.weekday for label in run}) > 2:
             runs.append(run)
     runs.sort(key=lambda run: run[0].box.get_span(direction.perpendicular).low)
     return [DayAxis(direction, _restore_missing_labels(sheet, run, direction)) for run in runs]
@@ -77,6 +82,22 @@ def _select_aligned(labels: list[DayLabel], anchor: Box, direction: Direction) -
         if label.box.get_span(across).is_aligned_with(anchor.get_span(across))
     ]
     return sorted(aligned, key=lambda label: label.box.get_span(direction).center)
+
+
+def _discard_strays(labels: list[DayLabel], direction: Direction) -> list[DayLabel]:
+    """Drop the labels that only happen to be in line with the axis, such as a date above it."""
+    centers = [label.box.get_span(direction).center for label in labels]
+    distances = [second - first for first, second in pairwise(centers)]
+    members = set()
+    for (first, second), distance in zip(pairwise(labels), distances, strict=True):
+        day_count = (second.weekday - first.weekday) % len(DAY_NAMES)
+        is_near = distance < MAX_PITCH_RATIO * median(distances) * max(day_count, 1)
+        is_ascending = first.weekday <= second.weekday and day_count < FRIDAY
+        is_regular = abs(distance / median(distances) - day_count) < 0.3 and len(labels) > 2
+        are_certain = first.is_certain and second.is_certain
+        if is_near and (day_count == 1 or (is_ascending and (are_certain or is_regular))):
+            members |= {first, second}
+    return [label for label in labels if label in members or (not members and label.is_certain)]
 
 
 def _find_initials(sheet: Sheet, direction: Direction) -> list[DayLabel]:
@@ -146,6 +167,11 @@ def _find_misread_label(
         if is_corner or line.text.lower().startswith("day"):
             return None
         is_similar = measure_day_similarity(line.text, weekday) >= MIN_EXPECTED_DAY_SIMILARITY
-        if is_similar or (weekday <= FRIDAY and not line.is_reliable):
+        is_word = sum(map(str.isalpha, line.text)) > 1
+        if (
+            is_word
+            and weekday <= FRIDAY + (day_offset > 0)
+            and (is_similar or (weekday <= FRIDAY and not line.is_reliable))
+        ):
             return DayLabel(weekday, line.box)
     return None

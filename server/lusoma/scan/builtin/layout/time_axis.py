@@ -5,8 +5,15 @@ from dataclasses import dataclass
 from itertools import pairwise
 from statistics import median, median_low
 
-from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
-from lusoma.scan.builtin.layout.bands import MIN_BODY_COVERAGE, find_bands, find_runs
+from lusoma.scan.builtin.geometry import (
+    Box,
+    Direction,
+    Span,
+    enclose_boxes,
+    enclose_spans,
+    find_runs,
+)
+from lusoma.scan.builtin.layout.bands import MIN_BODY_COVERAGE, find_bands
 from lusoma.scan.builtin.layout.clock_times import MIDNIGHT, TimeRange
 from lusoma.scan.builtin.layout.sheet import Sheet
 from lusoma.scan.builtin.layout.time_labels import TimeLabel

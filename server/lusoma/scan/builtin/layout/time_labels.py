@@ -49,7 +49,12 @@ def resembles_time(text: str) -> bool:
     remainder = _LABEL_WORD_PATTERN.sub("", remove_times(text))
     has_digits = sum(map(str.isdigit, text)) > 2 or bool(parse_times(text))
     is_code = re.search(r"[A-Z]{2}[ -]?\d{3}", _LABEL_WORD_PATTERN.sub("", text))
-    return has_digits and not is_code and sum(map(str.isalpha, remainder)) <= MAX_STRAY_LETTER_COUNT
+    is_date = re.search(r"\b\d\d?([-/])\d\d?\1(20)?\d\d\b(?![-:.])|\b20\d\d[-/](20)?2\d", text)
+    return (
+        has_digits
+        and not (is_code or is_date)
+        and sum(map(str.isalpha, remainder)) <= MAX_STRAY_LETTER_COUNT
+    )
 
 
 def is_time_line(line: TextLine) -> bool:
@@ -63,7 +68,7 @@ def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]
     def share_run(first: TextLine, second: TextLine) -> bool:
         is_aligned = first.box.get_span(across).is_aligned_with(second.box.get_span(across))
         if direction is Direction.HORIZONTAL:
-            return is_aligned or _are_stacked_ends(sheet, first, second)
+            return is_aligned or _share_header_row(sheet, first, second)
         return is_aligned or _are_adjacent_ends(sheet, first, second)
 
     runs = []
@@ -100,12 +105,12 @@ def _are_single_times(*lines: TextLine) -> bool:
     return all(len(parse_times(line.text)) < 2 for line in lines)
 
 
-def _are_stacked_ends(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
-    return (
-        first.box.x.is_aligned_with(second.box.x)
-        and -first.box.y.measure_overlap(second.box.y) < MAX_LABEL_LINE_GAP * sheet.line_height
-        and _are_single_times(first, second)
-    )
+def _share_header_row(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
+    """Return whether the lines are in one row whose labels wrap onto several lines."""
+    gap = -first.box.y.measure_overlap(second.box.y) / sheet.line_height
+    if first.box.x.is_aligned_with(second.box.x):
+        return gap < MAX_LABEL_LINE_GAP and _are_single_times(first, second)
+    return gap < 1 and sheet.cell_boxes[first.box].y.contains(second.box.y.center)
 
 
 def _are_adjacent_ends(sheet: Sheet, first: TextLine, second: TextLine) -> bool:

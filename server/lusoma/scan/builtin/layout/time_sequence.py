@@ -4,10 +4,13 @@ Each label gets candidates from its own readings and from its neighbours'. Dynam
 then picks the sequence that needs the fewest digit corrections and is the most regular.
 """
 
+import math
 import re
+from collections import Counter
 from collections.abc import Sequence
 from itertools import pairwise, product
-from statistics import mean, mode
+from statistics import mean
+from typing import NamedTuple
 
 from rapidfuzz.distance import Levenshtein
 
@@ -16,22 +19,35 @@ from lusoma.scan.builtin.layout.clock_times import (
     MAX_DURATION,
     MIDNIGHT,
     MINUTES_PER_HOUR,
+    USUAL_START,
     TimeRange,
     parse_times,
+    repair_digits,
     resolve_range,
 )
 
 # One digit on which all readings agree outweighs an irregular duration with two irregular gaps.
-DIGIT_COST = 2.2
+# On an axis whose readings mostly disagree, regularity counts for more than any digit.
+MAX_DIGIT_COST = 2.4
+MIN_DIGIT_COST = 0.4
+EARLY_START_COST = 1.0
 IRREGULARITY_COST = 0.7
 OVERLAP_COST = 12.0
-# Per hour of a gap or of extra duration; it decides between am and pm.
-HOUR_COST = 0.9
+# Per hour by which a gap or a duration is implausibly long; it decides between am and pm.
+HOUR_COST = 1.0
+PLAUSIBLE_EXCESS_HOURS = 2
 UNREAD_COST = 0.1
 # Labels this many positions away still propose candidates.
 NEIGHBOUR_RADIUS = 3
 
 Readings = Sequence[str]
+
+
+class _Spacing(NamedTuple):
+    """The usual length of a slot and of the gap after it, in minutes."""
+
+    duration: int
+    gap: int
 
 
 def fit_ranges(labels: Sequence[Readings]) -> list[TimeRange]:
@@ -67,14 +83,36 @@ def _fit_sequence(
 ) -> list[TimeRange]:
     if not any(likely):
         return []
-    duration = mode(option.duration for options in likely for option in options)
+    durations = [option.duration for options in likely for option in options]
     gaps = [
         second.start - first.end
         for neighbours in pairwise(likely)
         for first, second in product(*neighbours)
         if second.start >= first.end and second != first
     ]
-    gap = mode(gaps or [0])
+    agreement = mean(len({_get_digits(text) for text in readings}) == 1 for readings in labels)
+    digit_cost = MIN_DIGIT_COST + agreement * (MAX_DIGIT_COST - MIN_DIGIT_COST)
+    fits = [
+        _find_cheapest_path(labels, likely, possible, _Spacing(duration, gap), digit_cost)
+        for duration, gap in product(_list_common(durations), _list_common(gaps or [0]))
+    ]
+    return min(fits)[1]
+
+
+def _list_common(values: list[int]) -> list[int]:
+    """Return the most common of `values`, and its nearest rival if that is half as common."""
+    counts = Counter(values).most_common(2)
+    return [value for value, count in counts if 2 * count >= counts[0][1]]
+
+
+def _find_cheapest_path(
+    labels: Sequence[Readings],
+    likely: list[list[TimeRange]],
+    possible: list[set[TimeRange]],
+    spacing: _Spacing,
+    digit_cost: float,
+) -> tuple[float, list[TimeRange]]:
+    duration, gap = spacing
 
     def compute_transition_cost(previous: TimeRange, option: TimeRange) -> float:
         if option.start < previous.end or option == previous:
@@ -89,22 +127,23 @@ def _fit_sequence(
                 (cost + (compute_transition_cost(path[-1], option) if path else 0), path)
                 for cost, path in paths
             )
-            cost += DIGIT_COST * _count_corrections(readings, option)
+            cost += EARLY_START_COST * (option.start < USUAL_START)
+            cost += digit_cost * _count_corrections(readings, option)
             cost += _compute_deviation_cost(option.duration, duration)
             cost += 0 if option in likely[index] else UNREAD_COST
             extended.append((cost, [*path, option]))
         if not extended:
-            return []
+            return math.inf, []
         paths = extended
-    return min(paths)[1]
+    return min(paths)
 
 
 def _compute_deviation_cost(minutes: int, usual_minutes: int) -> float:
     if minutes == usual_minutes:
         return 0
     is_odd = minutes % 5 != usual_minutes % 5
-    excess_hours = max(0, minutes - usual_minutes) / MINUTES_PER_HOUR
-    return IRREGULARITY_COST + HOUR_COST * excess_hours + DIGIT_COST * is_odd
+    excess_hours = max(0, (minutes - usual_minutes) / MINUTES_PER_HOUR - PLAUSIBLE_EXCESS_HOURS)
+    return IRREGULARITY_COST + HOUR_COST * excess_hours + MAX_DIGIT_COST * is_odd
 
 
 def _propose_candidates(
@@ -140,9 +179,13 @@ def _count_corrections(readings: Readings, option: TimeRange) -> float:
     distances = [
         min(Levenshtein.distance(digits, spelling) for spelling in spellings)
         for text in readings
-        if (digits := re.sub(r"\D", "", text))
+        if (digits := _get_digits(text))
     ]
     return (min(distances) + mean(distances)) / 2 if distances else 0
+
+
+def _get_digits(text: str) -> str:
+    return re.sub(r"\D", "", repair_digits(text))
 
 
 def _list_spellings(minutes: int) -> set[str]:

@@ -24,7 +24,7 @@ def parse_weekday(word: str) -> int | None:
     for weekday, name in enumerate(DAY_NAMES, start=1):
         if len(letters) > 1 and name.startswith(letters):
             return weekday
-    if len(letters) < MIN_FUZZY_LENGTH or letters in ("today", "study"):
+    if len(letters) < MIN_FUZZY_LENGTH or letters in ("today", "study", "month"):
         return None
     similarity, name = max((fuzz.ratio(letters, name), name) for name in DAY_NAMES)
     return DAY_NAMES.index(name) + 1 if similarity >= MIN_NAME_SIMILARITY else None

@@ -1,0 +1,97 @@
+"""Corrects misread course labels from their other occurrences on the sheet."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, field, replace
+
+from rapidfuzz import fuzz
+from rapidfuzz.distance import Levenshtein
+
+from lusoma.scan.builtin.content.codes import find_codes
+from lusoma.scan.builtin.content.courses import Course
+from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
+
+# Names this similar are one course when a code is doubtful; the second, even when it is not.
+MIN_NAME_SIMILARITY = 75
+SAME_NAME_SIMILARITY = 99
+# Longer labels of different courses differ in more than one letter.
+MAX_AMBIGUOUS_LENGTH = 7
+
+_LOOKALIKES = str.maketrans("OQIl|$SZ", "00111552")
+
+
+@dataclass
+class _Spelling:
+    confidences: list[float] = field(default_factory=list)
+    names: set[str] = field(default_factory=set)
+
+    @property
+    def support(self) -> float:
+        return sum(self.confidences)
+
+    @property
+    def is_doubtful(self) -> bool:
+        return max(self.confidences) < RELIABLE_CONFIDENCE
+
+
+def fold_lookalikes(text: str) -> str:
+    """Return a key that is equal for texts that Tesseract confuses, such as "CS101" and "C5IO1"."""
+    return re.sub(r"[\W_]", "", text.translate(_LOOKALIKES).upper().translate(_LOOKALIKES))
+
+
+def unify_labels(courses: Sequence[Course]) -> list[Course]:
+    """Return `courses`, each with the best supported spelling of its label."""
+    spellings: dict[str, _Spelling] = defaultdict(_Spelling)
+    for course in courses:
+        spellings[course.label].confidences.append(course.confidence)
+        if course.name and course.name != course.label:
+            spellings[course.label].names.add(course.name)
+    corrections: dict[str, str] = {}
+    for label in sorted(
+        spellings, key=lambda item: (not find_codes(item), -spellings[item].support)
+    ):
+        accepted = dict.fromkeys(corrections.values())
+        options = [other for other in accepted if _is_misreading(label, other, spellings)]
+        corrections[label] = min(
+            options, key=lambda other: _count_edits(label, other), default=label
+        )
+    return [replace(course, label=corrections[course.label]) for course in courses]
+
+
+def _count_edits(first: str, second: str) -> int:
+    return Levenshtein.distance(fold_lookalikes(first), fold_lookalikes(second))
+
+
+def _is_misreading(label: str, accepted: str, spellings: dict[str, _Spelling]) -> bool:
+    spelling, other = spellings[label], spellings[accepted]
+    key, accepted_key = fold_lookalikes(label), fold_lookalikes(accepted)
+    edit_count = Levenshtein.distance(key, accepted_key)
+    if edit_count == 0:
+        return True
+    if len(key) > len(accepted_key) > 5 and any(map(str.isdigit, label)):
+        # A code that is too damaged to be found stays in front of the name.
+        is_prefix = Levenshtein.distance(key[: len(accepted_key)], accepted_key) <= 1
+        if is_prefix and find_codes(accepted) and not find_codes(label):
+            return True
+    if edit_count > 2:
+        return False
+    if spelling.names and other.names:
+        similarity = max(
+            fuzz.ratio(name, rival) for name in spelling.names for rival in other.names
+        )
+        is_rare = 2 * len(spelling.confidences) <= len(other.confidences)
+        if spelling.is_doubtful or is_rare:
+            return similarity >= (
+                MIN_NAME_SIMILARITY if spelling.is_doubtful else SAME_NAME_SIMILARITY
+            )
+    # Different courses often differ in one digit or numeral, so only letters are corrected.
+    if edit_count > 1 or _get_numbers(label) != _get_numbers(accepted):
+        return False
+    if len(key) > MAX_AMBIGUOUS_LENGTH and not label.isupper():
+        return len(spelling.confidences) == 1 and min(map(len, label.split())) > 2
+    return spelling.is_doubtful and other.support > 1.5 * spelling.support
+
+
+def _get_numbers(text: str) -> list[str]:
+    return re.findall(r"\d+[A-Z]?\b|\b[IV]+$", text)

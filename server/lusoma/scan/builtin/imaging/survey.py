@@ -1,0 +1,62 @@
+"""Measures the text of an image roughly, to choose the scale and the rotation of the page."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.ink import binarize_ink, extract_ink
+from lusoma.scan.builtin.imaging.morphology import (
+    Pixels,
+    apply_dilation,
+    scale_image,
+)
+
+# Longer side, in pixels, of the copy in which glyphs are measured, and their assumed height in it.
+SURVEY_SIZE = 2000
+ASSUMED_GLYPH_HEIGHT = 13
+MIN_GLYPH_PIXELS = 4
+# A day, a time and a course take more glyphs than the first count. Only noise and textures
+# have more than the second.
+MIN_GLYPH_COUNT = 15
+MAX_GLYPH_COUNT = 15_000
+
+
+@dataclass(frozen=True)
+class TextSurvey:
+    """The typical size of a glyph in pixels, as it lies in the image."""
+
+    glyph_width: float
+    glyph_height: float
+    is_sideways: bool
+
+
+def survey_text(gray: Pixels) -> TextSurvey | None:
+    """Return None when `gray` shows nothing that resembles text."""
+    scale = min(1.0, SURVEY_SIZE / max(gray.shape))
+    reduced = scale_image(gray, scale)
+    strokes = binarize_ink(extract_ink(reduced, ASSUMED_GLYPH_HEIGHT), ASSUMED_GLYPH_HEIGHT)
+    components = find_components(strokes)
+    widths, heights = components.widths, components.heights
+    longer, shorter = np.maximum(widths, heights), np.minimum(widths, heights)
+    is_glyph = (
+        (shorter >= MIN_GLYPH_PIXELS)
+        & (shorter < max(reduced.shape) / 15)
+        & (longer < 8 * shorter)
+        & (components.areas > widths * heights / 5)
+    )
+    if not MIN_GLYPH_COUNT <= is_glyph.sum() <= MAX_GLYPH_COUNT:
+        return None
+    widths, heights = widths[is_glyph], heights[is_glyph]
+    # Smearing along the lines joins letters into few words; smearing across them does not.
+    glyphs = components.draw_mask(is_glyph)
+    spacing = 0.6 * float(np.median(shorter[is_glyph])) + 1
+    horizontal_count = cv2.connectedComponents(apply_dilation(glyphs, spacing, 1))[0]
+    vertical_count = cv2.connectedComponents(apply_dilation(glyphs, 1, spacing))[0]
+    # Weighting by the other side keeps specks from outnumbering the glyphs.
+    return TextSurvey(
+        glyph_width=float(np.median(np.repeat(widths, heights))) / scale,
+        glyph_height=float(np.median(np.repeat(heights, widths))) / scale,
+        is_sideways=vertical_count < horizontal_count,
+    )
