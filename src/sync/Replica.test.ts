@@ -185,6 +185,23 @@ describe('rejections', () => {
     expect(device.state.rejections).toMatchObject([{ errorCode: 'invalid_write' }]);
   });
 
+  test('are not dismissed before they are listed', async () => {
+    const { replica } = device.account;
+    await device.setConnected(false);
+    await device.addClass({ room: 'A1' });
+    const [write] = device.state.queue;
+    const errorCode = 'semester_not_found';
+
+    await Promise.all([
+      replica.storePushResults([
+        { id: write.id, status: 'rejected', errorCode, serverChange: null }
+      ]),
+      replica.dismissRejections()
+    ]);
+
+    expect(device.state.rejections).toEqual([{ write, errorCode }]);
+  });
+
   test('stay dismissed after a restart', async () => {
     await device.account.replica.dismissRejections();
 

@@ -94,10 +94,13 @@ export class Replica {
     });
   }
 
+  /** Removes the rejections that are listed now. One that is still being stored remains. */
   dismissRejections(): Promise<void> {
-    return this.updateState(async () => {
-      await this.storage.writeRejections([]);
-      return { rejections: [] };
+    const dismissed = new Set(this.state.getValue().rejections);
+    return this.updateState(async (state) => {
+      const rejections = state.rejections.filter((rejection) => !dismissed.has(rejection));
+      await this.storage.writeRejections(rejections);
+      return { rejections };
     });
   }
 
