@@ -1,3 +1,4 @@
+import type { ClassEntry, PersonalEvent } from '../../src/domain/records';
 import type { Change, PendingWrite, WriteResult } from '../../src/lib/api/types';
 
 type Outcome = Pick<WriteResult, 'status' | 'errorCode'>;
@@ -10,6 +11,13 @@ function getKey({ entity, payload }: Pick<Change, 'entity'> & { payload: { id: s
 
 function getSemesterId({ payload }: Change): string | null {
   return 'semesterId' in payload ? payload.semesterId : null;
+}
+
+function isValidRecurrence({
+  recurrence,
+  recurrenceStartDate
+}: ClassEntry | PersonalEvent): boolean {
+  return recurrence === 'weekly' || recurrenceStartDate !== null;
 }
 
 /** One user's records, resolved by the same rules as on the real server. */
@@ -73,9 +81,14 @@ export class FakeAccount {
       case 'profile':
         return write.payload.id === this.userId;
       case 'semester':
-        return write.payload.endDate > write.payload.startDate;
+        return (
+          write.payload.endDate > write.payload.startDate &&
+          write.payload.breaks.every(({ startDate, endDate }) => endDate >= startDate)
+        );
       case 'classEntry':
-        return write.payload.end > write.payload.start;
+        return write.payload.end > write.payload.start && isValidRecurrence(write.payload);
+      case 'personalEvent':
+        return write.payload.end !== write.payload.start && isValidRecurrence(write.payload);
       case 'exam':
         return write.payload.endsAt > write.payload.startsAt;
       default:

@@ -14,6 +14,7 @@ import { FakeSocket } from './FakeSocket';
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_BATCH_SIZE = 200;
+const MAX_QUESTION_LENGTH = 500;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 type SignInCode = { code: string; attemptCount: number; expiresAtMs: number };
@@ -159,6 +160,10 @@ export class FakeServer {
   }
 
   private answerQuestion(request: AssistantRequest): Response {
+    const { length } = request.question.trim();
+    if (length === 0 || length > MAX_QUESTION_LENGTH) {
+      return createErrorResponse(422, 'invalid_request');
+    }
     this.assistantRequests.push(request);
     return createJsonResponse({ reply: `Reply to ${request.question}` });
   }
