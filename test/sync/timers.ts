@@ -6,10 +6,11 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** Starts a fake clock at `START_TIME`, discards earlier timers, and removes backoff jitter. */
-export function installFakeTimers(): void {
+export function installFakeTimers({ keepsRealDate = false } = {}): void {
+  const realApis: FakeableAPI[] = ['nextTick', 'queueMicrotask', 'setImmediate'];
   jest.useFakeTimers({
     now: new Date(START_TIME),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']
+    doNotFake: keepsRealDate ? [...realApis, 'Date'] : realApis
   });
   jest.spyOn(Math, 'random').mockReturnValue(0);
 }
