@@ -70,3 +70,7 @@ async def test_semester_dates_give_the_time_left(get_reply):
         "Year 2 Sem 1 runs from Monday 16 August to Saturday 11 December. "
         "This is week 8 of 17, with 66 days (over 9 weeks) left."
     )
+
+
+async def test_clash_with_a_given_time_names_what_is_scheduled_then(get_reply):
+    assert "at 09:00: ACC2101" in await get_reply("would Monday at 9 clash with anything")

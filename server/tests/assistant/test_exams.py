@@ -48,3 +48,7 @@ async def test_overdue_deadlines_omit_the_upcoming_one(get_reply):
 
 async def test_finds_a_deadline_by_title(get_reply):
     assert "deadline: MKT2105 Brand audit" in await get_reply("when is the brand audit due")
+
+
+async def test_finals_exclude_tests(get_reply):
+    assert "Your next final exam: ACC2101" in await get_reply("when do finals start")

@@ -101,3 +101,9 @@ async def test_target_above_the_maximum_is_out_of_reach(get_reply):
 
 async def test_target_of_zero_is_already_safe(get_reply):
     assert "A Pass is already safe" in await get_reply("what gpa do I need for a pass")
+
+
+async def test_keeping_the_class_selects_the_current_target(get_reply):
+    assert (await get_reply("what gpa do I need to keep my class")).startswith(
+        "To keep a Second Lower"
+    )

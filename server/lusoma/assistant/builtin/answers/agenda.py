@@ -73,7 +73,7 @@ def answer_clashes(query: Query, snapshot: Snapshot) -> str:
     items = list(dict.fromkeys(list_commitments(snapshot)))
     codes = resolve_courses(query, snapshot, {item.course_code for item in items})
     scope = describe_range_end(snapshot)
-    if query.dates:
+    if query.dates or query.window:
         period = resolve_period(query, snapshot)
         items, scope = period.filter_occurrences(items), period.description
 
@@ -87,6 +87,9 @@ def answer_clashes(query: Query, snapshot: Snapshot) -> str:
         first_dates.setdefault(description, format_date(pair[1].start.date(), snapshot))
         if len(first_dates) == _MAX_CLASH_COUNT:
             break
+    if items and query.window and not first_dates:
+        # The student asks whether a plan of their own at that time would clash.
+        return format_agenda(f"Your schedule {scope}", items, snapshot, by_day=len(query.dates) > 1)
     if not first_dates:
         return f"You have no {'' if len(subjects) == len(items) else 'such '}clashes {scope}."
     heading = "You have a clash" if len(first_dates) == 1 else "Your next clashes"

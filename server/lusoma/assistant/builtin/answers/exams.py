@@ -1,5 +1,7 @@
 """Answers about exams."""
 
+import re
+
 from lusoma.assistant.builtin.answers.course_resolution import describe_courses, resolve_courses
 from lusoma.assistant.builtin.answers.errors import UnanswerableError
 from lusoma.assistant.builtin.answers.formatting import (
@@ -19,11 +21,13 @@ from lusoma.assistant.builtin.answers.periods import describe_range_end, resolve
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot
 
+_TEST_TITLE = re.compile(r"\b(?:test|quiz|cat|mid-?term)\b", re.IGNORECASE)
+
 
 def answer_exams(query: Query, snapshot: Snapshot) -> str:
     exams = _select_exams(query, snapshot)
     scope = resolve_period(query, snapshot).description if query.dates else "coming up"
-    heading = f"You have {format_count(len(exams), qualify_noun('exam', exams, query))} {scope}"
+    heading = f"You have {format_count(len(exams), _describe_kind(exams, query))} {scope}"
     return _format_exams(heading, exams, query, snapshot, with_day=len(query.dates) != 1)
 
 
@@ -31,7 +35,7 @@ def answer_next_exam(query: Query, snapshot: Snapshot) -> str:
     exams = select_earliest(_select_exams(query, snapshot), query.skip_count)
     if not exams:
         return f"You have no more exams {describe_range_end(snapshot)}."
-    noun = qualify_noun("exam", exams, query)
+    noun = _describe_kind(exams, query)
     heading = f"The {noun} after that" if query.skip_count else f"Your next {noun}"
     return _format_exams(heading, exams, query, snapshot)
 
@@ -39,7 +43,7 @@ def answer_next_exam(query: Query, snapshot: Snapshot) -> str:
 def answer_last_exam(query: Query, snapshot: Snapshot) -> str:
     exams = _select_exams(query, snapshot)
     last_exams = [exam for exam in exams if exam.start == exams[-1].start]
-    heading = f"Your last {qualify_noun('exam', exams, query)} {describe_range_end(snapshot)}"
+    heading = f"Your last {_describe_kind(exams, query)} {describe_range_end(snapshot)}"
     return _format_exams(heading, last_exams, query, snapshot)
 
 
@@ -52,6 +56,8 @@ def _select_exams(query: Query, snapshot: Snapshot) -> list[Occurrence]:
     if codes := resolve_courses(query, snapshot, current_codes):
         exams = [exam for exam in exams if exam.course_code in codes]
         subject = f"exam for {describe_courses(codes, snapshot, 'or')}"
+    if query.has_any_word("final", "finals"):
+        exams = [exam for exam in exams if not _TEST_TITLE.search(exam.label)] or exams
     period = resolve_period(query, snapshot) if query.dates else None
     if not exams:
         raise UnanswerableError(
@@ -66,6 +72,11 @@ def _select_exams(query: Query, snapshot: Snapshot) -> list[Occurrence]:
     if codes:
         reply += " " + _format_exams("Coming up", exams, query, snapshot)
     raise UnanswerableError(reply)
+
+
+def _describe_kind(exams: list[Occurrence], query: Query) -> str:
+    is_final = query.has_any_word("final", "finals") and not _TEST_TITLE.search(exams[0].label)
+    return qualify_noun("final exam" if is_final else "exam", exams, query)
 
 
 def _format_exams(

@@ -9,6 +9,7 @@ from lusoma.assistant.builtin.answers.semesters import (
     list_graded_semesters,
     select_graded_semesters,
 )
+from lusoma.assistant.builtin.lexicon import WORDS_BY_CONCEPT
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import GpaTarget, Snapshot, SnapshotSemester
 
@@ -39,17 +40,16 @@ def answer_degree_class(query: Query, snapshot: Snapshot) -> str:
 def answer_gpa_target(query: Query, snapshot: Snapshot) -> str:
     if snapshot.cgpa is None or not snapshot.gpa_targets:
         return answer_cgpa(query, snapshot)
-    targets = [
-        target
-        for target in snapshot.gpa_targets
-        if query.degree_class in (None, target.degree_class)
-    ]
-    if query.degree_class is None:
-        targets = [target for target in targets if Decimal(target.required_gpa)] or targets[:1]
+    degree_class = query.degree_class
+    if degree_class is None and query.has_any_word(*WORDS_BY_CONCEPT["keep"]):
+        degree_class = snapshot.degree_class
+    if degree_class is None:
+        open_targets = [target for target in snapshot.gpa_targets if Decimal(target.required_gpa)]
+        targets = open_targets or snapshot.gpa_targets[:1]
+    else:
+        targets = [target for target in snapshot.gpa_targets if target.degree_class == degree_class]
     if not targets:
-        return (
-            f"{answer_degree_class(query, snapshot)} I have no target for a {query.degree_class}."
-        )
+        return f"{answer_degree_class(query, snapshot)} I have no target for a {degree_class}."
     return "\n".join(_describe_target(target, snapshot) for target in targets)
 
 

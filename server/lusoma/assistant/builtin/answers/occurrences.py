@@ -14,7 +14,6 @@ from lusoma.assistant.builtin.answers.formatting import (
     format_list,
     format_time,
     format_time_range,
-    join_phrases,
 )
 from lusoma.assistant.builtin.query import Query
 from lusoma.assistant.schemas import Snapshot, SnapshotClass
@@ -108,8 +107,10 @@ def sum_durations(occurrences: Iterable[Occurrence]) -> timedelta:
 
 def qualify_noun(noun: str, occurrences: Iterable[Occurrence], query: Query) -> str:
     """Return "CSC2201 class" for "class" when `query` selected `occurrences` by a name."""
-    codes = dict.fromkeys(item.course_code for item in occurrences if item.course_code)
-    return f"{join_phrases(codes, 'or')} {noun}" if query.mentions and codes else noun
+    if not query.mentions:
+        return noun
+    codes = {item.course_code for item in occurrences if item.course_code}
+    return f"{codes.pop() if len(codes) == 1 else 'matching'} {noun}"
 
 
 def describe_occurrence(item: Occurrence, snapshot: Snapshot, *, with_day: bool = False) -> str:
