@@ -11,7 +11,7 @@ import {
   type Records,
   type Semester
 } from '../src/domain/records';
-import type { PendingWrite } from '../src/lib/api/types';
+import type { PendingWrite, ScannedEntry } from '../src/lib/api/types';
 
 export const SEMESTER_ID = '0cbf5c7e-8915-57d6-8639-cef9575ff102';
 
@@ -102,6 +102,11 @@ export const buildDeadline = defineFactory<Deadline>({
   reminderOffsetsMin: [1440],
   completedAt: null
 });
+
+export function buildScannedEntry(fields: Partial<ScannedEntry> = {}): ScannedEntry {
+  const { courseCode, courseName, lecturer, room, weekday, start, end } = buildClass(fields);
+  return { courseCode, courseName, lecturer, room, weekday, start, end };
+}
 
 /** Returns an account with a profile, the default semester, and `records`. */
 export function buildRecords(records: Partial<Records> = {}): Records {
