@@ -2,13 +2,15 @@
 
 from dataclasses import replace
 
-from lusoma.scan.builtin.content.code_roles import assign_code_roles
+from lusoma.scan.builtin.content.code_roles import assign_code_roles, remove_group_names
 from lusoma.scan.builtin.content.courses import parse_columns, parse_courses
+from lusoma.scan.builtin.content.fragments import join_fragments
 from lusoma.scan.builtin.content.legend import read_legend
 from lusoma.scan.builtin.content.meetings import (
     Meeting,
     discard_noise,
     merge_touching,
+    split_electives,
 )
 from lusoma.scan.builtin.content.phrases import split_phrases
 from lusoma.scan.builtin.content.spelling import unify_labels
@@ -34,18 +36,21 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
 
 
 def _read_meetings(placements: list[Placement]) -> list[Meeting]:
-    cells = assign_code_roles([split_phrases(placement.cell.lines) for placement in placements])
+    placements = join_fragments(placements)
+    cells = [split_phrases(placement.cell.lines) for placement in placements]
+    cells = assign_code_roles(remove_group_names(cells))
     meetings = []
     for placement, phrases in zip(placements, cells, strict=True):
         if {"code", "name"} & placement.columns.keys():
             courses = parse_columns(placement.columns)
         else:
-            courses = parse_courses(phrases, placement.cell.box.x.length)
+            courses = parse_courses(phrases, placement.cell.box)
         meetings += [
             Meeting(placement.weekday, placement.time, course, placement.cell.box)
             for course in courses
         ]
     courses = unify_labels([meeting.course for meeting in meetings])
-    return discard_noise(
-        [replace(meeting, course=course) for meeting, course in zip(meetings, courses, strict=True)]
-    )
+    meetings = [
+        replace(item, course=course) for item, course in zip(meetings, courses, strict=True)
+    ]
+    return split_electives(discard_noise(meetings))

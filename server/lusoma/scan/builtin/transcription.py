@@ -1,12 +1,17 @@
 """Turns an image into a sheet of recognised text lines."""
 
 from dataclasses import replace
+from statistics import fmean
 
 from lusoma.scan.builtin.imaging.morphology import Pixels
 from lusoma.scan.builtin.imaging.page import prepare_page
 from lusoma.scan.builtin.imaging.recognition import TextRecognizer
+from lusoma.scan.builtin.imaging.segmentation import LineImage
 from lusoma.scan.builtin.layout.sheet import Sheet
 from lusoma.scan.builtin.layout.time_labels import resembles_time
+from lusoma.scan.builtin.text import TextLine
+
+MIN_ROTATED_CONFIDENCE = 55
 
 
 def transcribe_image(color: Pixels, recognizer: TextRecognizer) -> Sheet | None:
@@ -23,5 +28,18 @@ def transcribe_image(color: Pixels, recognizer: TextRecognizer) -> Sheet | None:
     rereadings = recognizer.read_times([page.lines[index] for index in doubtful_times])
     for index, readings in zip(doubtful_times, rereadings, strict=True):
         lines[index] = replace(lines[index], alternatives=lines[index].alternatives + readings)
+    lines = _resolve_rotated_words(lines, page.lines)
     lines = [line for line in lines if any(map(str.isalnum, line.text))]
     return Sheet(lines, page.separators, page.color) if lines else None
+
+
+def _resolve_rotated_words(lines: list[TextLine], images: list[LineImage]) -> list[TextLine]:
+    """Keep either a rotated word or the upright readings of its parts, whichever is legible."""
+    pairs = list(zip(lines, images, strict=True))
+    resolved = [line for line, image in pairs if not image.is_vertical]
+    for word in (line for line, image in pairs if image.is_vertical):
+        parts = [line for line in resolved if word.box.contains_center(line.box)]
+        upright_confidence = fmean([line.confidence for line in parts] or [0])
+        if len(word.text) > 2 and word.confidence > max(upright_confidence, MIN_ROTATED_CONFIDENCE):
+            resolved = [line for line in resolved if line not in parts] + [word]
+    return resolved

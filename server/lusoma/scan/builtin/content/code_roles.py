@@ -21,13 +21,33 @@ def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
     room_prefixes = _find_room_prefixes(cells)
     primaries = [_select_primary_code(phrases, room_prefixes) for phrases in cells]
     course_forms = {_get_form(code) for code in primaries if code}
+
+    def assign_role(phrase: Phrase) -> Phrase:
+        is_room = phrase.code and _get_form(phrase.code) not in course_forms
+        return replace(phrase, role=Role.ROOM) if is_room else phrase
+
+    return [[assign_role(phrase) for phrase in phrases] for phrases in cells]
+
+
+def remove_group_names(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
+    """Drop the student group: a first line that most cells print above their codes."""
+    headed = [
+        phrases
+        for phrases in cells
+        if any(phrase.code and phrase.line is not phrases[0].line for phrase in phrases)
+    ]
+    courses_by_heading: dict[str, list[str]] = defaultdict(list)
+    for first, *others in headed:
+        courses_by_heading[first.text].append(next(item.text for item in others if item.code))
+    groups = [
+        heading
+        for heading, codes in courses_by_heading.items()
+        if 2 * len(codes) > len(cells) and len(set(codes)) > 2
+    ]
     return [
-        [
-            replace(phrase, role=Role.ROOM)
-            if phrase.code and _get_form(phrase.code) not in course_forms
-            else phrase
-            for phrase in phrases
-        ]
+        phrases[1:]
+        if phrases in headed and any(fuzz.ratio(phrases[0].text, group) > 55 for group in groups)
+        else phrases
         for phrases in cells
     ]
 

@@ -4,53 +4,10 @@ import re
 from dataclasses import dataclass
 
 # Words that are followed by a number and are no course prefix.
-NON_COURSE_PREFIXES = frozenset(
-    [
-        "ROOM",
-        "RM",
-        "LAB",
-        "HALL",
-        "LT",
-        "LLT",
-        "LH",
-        "LR",
-        "CR",
-        "NO",
-        "BLOCK",
-        "BLK",
-        "BLDG",
-        "FLOOR",
-        "WEEK",
-        "WEEKS",
-        "WK",
-        "WKS",
-        "YEAR",
-        "SEM",
-        "GROUP",
-        "GRP",
-        "BATCH",
-        "CLASS",
-        "TO",
-        "AM",
-        "PM",
-        "IN",
-        "AT",
-        "OF",
-        "FALL",
-        "JAN",
-        "FEB",
-        "APR",
-        "MAY",
-        "JUN",
-        "JUL",
-        "AUG",
-        "SEP",
-        "OCT",
-        "NOV",
-        "DEC",
-    ]
+_NON_COURSE_PATTERN = re.compile(
+    r"ROOM|RM|LAB|HALL|L?LT|LH|LR|CR|NO|BLOCK|BLK|BLDG|FLOOR|WEEKS?|WKS?|YEAR|SEM|GROUP|GRP|BATCH"
+    r"|CLASS|LEC|TUT|PRA|SLOT|LEVEL|CRN|TO|AT|OF|FALL|JAN|FEB|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC"
 )
-
 _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
     (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
@@ -80,8 +37,7 @@ class Code:
 def find_codes(text: str) -> list[Code]:
     """Return everything in `text` that has the form of a course code. Some rooms have it too."""
     codes = []
-    # In "CSL 2100bject" the last digit is the first letter of the name.
-    for match in _CODE_PATTERN.finditer(re.sub(r"(?<=\d{3})0(?=[a-z]{2})", "O", text)):
+    for match in _CODE_PATTERN.finditer(_repair_characters(text)):
         prefix, separator, number, suffix = match.groups()
         if sum(map(str.isupper, prefix)) > 1 or prefix[0].isdigit():
             prefix = re.sub(r"l|1$|^1(?=[A-Z]{2}$)", "I", prefix)
@@ -92,8 +48,15 @@ def find_codes(text: str) -> list[Code]:
             prefix, number = prefix[:-1], prefix[-1].upper() + number
         is_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
         is_word = prefix.islower() and separator
-        if not (is_short or is_word or prefix.upper() in NON_COURSE_PREFIXES):
+        if not (is_short or is_word or _NON_COURSE_PATTERN.fullmatch(prefix.upper())):
             separator = "-" if separator.strip() else separator
             number = number.translate(_DIGIT_REPAIRS)
             codes.append(Code(prefix.upper(), separator, number, suffix, *match.span()))
     return codes
+
+
+def _repair_characters(text: str) -> str:
+    """Replace misread characters one for one, so that positions in `text` stay valid."""
+    # In "CSL 2100bject" the last digit is the first letter of the name.
+    text = re.sub(r"(?<=\d{3})0(?=[a-z]{2})", "O", text)
+    return re.sub(r"[$§]", "S", text)

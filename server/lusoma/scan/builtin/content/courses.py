@@ -8,15 +8,14 @@ from itertools import pairwise
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.phrases import Phrase, Role, clean_text, is_break
 from lusoma.scan.builtin.content.titles import (
+    Paragraph,
     group_paragraphs,
     is_emphasized,
     join_phrases,
     select_title,
 )
+from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.layout.placement import ColumnKind
-
-# Marks such as "***" are read as letters, but with less confidence than this.
-MIN_TITLE_CONFIDENCE = 35
 
 
 @dataclass(frozen=True)
@@ -31,9 +30,9 @@ class Course:
     is_room_reliable: bool = True
 
 
-def parse_courses(phrases: list[Phrase], cell_width: int) -> list[Course]:
+def parse_courses(phrases: list[Phrase], cell: Box) -> list[Course]:
     """Return each course of a cell; parallel classes share one."""
-    courses = (_parse_course(part, cell_width) for part in _split_classes(phrases))
+    courses = (_parse_course(part, cell) for part in _split_classes(phrases))
     return [course for course in courses if course]
 
 
@@ -55,10 +54,22 @@ def _split_classes(phrases: list[Phrase]) -> list[list[Phrase]]:
         index
         for index, phrase in enumerate(phrases)
         if phrase.role is Role.CODE and not _is_cross_listing(phrases, index)
-    ] or [index for index, phrase in enumerate(phrases) if phrase.role is Role.BATCH]
+    ] or _find_uncoded_starts(phrases)
     # Each class has as many phrases before its code as the first one has.
     cuts = [max(first + 1, second - starts[0]) for first, second in pairwise(starts)]
     return [phrases[start:stop] for start, stop in pairwise([0, *cuts, len(phrases)])]
+
+
+def _find_uncoded_starts(phrases: list[Phrase]) -> list[int]:
+    """Return where each class begins in "A1-Physics A2-Biology" or "Physics (JO) Biology (KM)"."""
+    batches = [index for index, phrase in enumerate(phrases) if phrase.role is Role.BATCH]
+    annotated = [
+        index
+        for index, phrase in enumerate(phrases)
+        if phrase.role is Role.TEXT
+        and re.search(rf"(^|[/,;)]) ?{re.escape(phrase.text)}( [A-H]\d)? ?\(", phrase.line.text)
+    ]
+    return batches or (annotated if annotated[:1] == [0] else [])
 
 
 def _is_cross_listing(phrases: Sequence[Phrase], index: int) -> bool:
@@ -69,32 +80,30 @@ def _is_cross_listing(phrases: Sequence[Phrase], index: int) -> bool:
     return has_slash and not phrases[index].text.startswith(previous.prefix)
 
 
-def _parse_course(phrases: list[Phrase], cell_width: int) -> Course | None:
+def _parse_course(phrases: list[Phrase], cell: Box) -> Course | None:
     code = next((phrase for phrase in phrases if phrase.role is Role.CODE), None)
     if code is None:
         phrases = _promote_abbreviation(phrases)
-    paragraphs = group_paragraphs(phrases, cell_width)
+    paragraphs = group_paragraphs(phrases, cell.x.length)
     if code:
         # Fields after the code come first: what precedes it is often the student group.
         index = next(index for index, paragraph in enumerate(paragraphs) if code in paragraph)
-        title = _select_name(paragraphs[:index], paragraphs[index + 1 :])
+        title = _select_name(code, paragraphs[:index], paragraphs[index + 1 :], cell)
         paragraphs = paragraphs[index + 1 :] + paragraphs[:index]
     else:
-        title = select_title(paragraphs)
+        title = select_title(paragraphs, cell)
     label = [code] if code else title
     if label is None or is_break(join_phrases(label)):
         return None
-    confidence = label[0].confidence
-    if code is None and label[0].line.confidence < MIN_TITLE_CONFIDENCE:
-        return None
     others = [paragraph for paragraph in paragraphs if paragraph is not title]
+    room = next((paragraph[0] for paragraph in others if paragraph[0].role is Role.ROOM), None)
     return Course(
         label=join_phrases(label),
         name=join_phrases(title) if title else None,
-        lecturer=_find_field(others, (Role.LECTURER, Role.TEXT, Role.BRACKETED)),
-        room=_find_field(others, (Role.ROOM,)),
-        confidence=confidence,
-        is_room_reliable=all(item.line.is_reliable for item in phrases if item.role is Role.ROOM),
+        lecturer=_find_lecturer(others),
+        room=room.text if room else None,
+        confidence=label[0].confidence,
+        is_room_reliable=room is not None and room.line.is_reliable,
     )
 
 
@@ -115,16 +124,21 @@ def _promote_abbreviation(phrases: list[Phrase]) -> list[Phrase]:
     return [replace(phrases[0], role=Role.TEXT), *phrases[1:]]
 
 
-def _select_name(before: list[list[Phrase]], after: list[list[Phrase]]) -> list[Phrase] | None:
+def _select_name(
+    code: Phrase, before: list[Paragraph], after: list[Paragraph], cell: Box
+) -> Paragraph | None:
     """Return the name next to a code. Initials, or text beyond the room, are the lecturer."""
+    if after and after[0][0].role is Role.TEXT and after[0][0].line is code.line:
+        after = after[:1]
     following = after if after and after[0][0].role is not Role.ROOM else []
     for paragraphs in (following, before[-1:]):
-        title = select_title(paragraphs)
+        title = select_title(paragraphs, cell)
         if title and not re.fullmatch(r"[A-Z]{2,3}|[A-Z][.,].*", join_phrases(title)):
             return title
     return None
 
 
-def _find_field(paragraphs: list[list[Phrase]], roles: tuple[Role, ...]) -> str | None:
+def _find_lecturer(paragraphs: list[Paragraph]) -> str | None:
+    roles = (Role.LECTURER, Role.TEXT, Role.BRACKETED)
     texts = (join_phrases(item) for role in roles for item in paragraphs if item[0].role is role)
     return next((text for text in texts if len(text) > 1), None)

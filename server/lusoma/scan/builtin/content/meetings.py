@@ -1,5 +1,6 @@
 """Reconciles the classes read from separate cells."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -15,10 +16,12 @@ from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
 # Slots printed as "8:30-9:29" and "9:30-10:29" touch.
 MAX_TOUCHING_GAP = 1
 # Two readings of one field are at least this similar.
-MIN_LECTURER_SIMILARITY = 60
+MIN_LECTURER_SIMILARITY = 55
 MIN_ROOM_SIMILARITY = 40
 # When this share of a sheet's classes has a code, unreliable text without one is no class.
 CODED_SHEET_SHARE = 0.7
+# Marks such as "***" are read as letters, but with less confidence than this.
+MIN_LABEL_CONFIDENCE = 50
 
 
 @dataclass(frozen=True)
@@ -33,19 +36,38 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
     """Drop the labels that come from stray marks rather than from a course."""
     coded_count = sum(bool(find_codes(meeting.course.label)) for meeting in meetings)
     is_coded_sheet = coded_count >= CODED_SHEET_SHARE * len(meetings)
-    reliable_labels = {
-        meeting.course.label
-        for meeting in meetings
-        if meeting.course.confidence >= RELIABLE_CONFIDENCE
-    }
+    confidences: dict[str, float] = defaultdict(float)
+    for course in (meeting.course for meeting in meetings):
+        confidences[course.label] = max(confidences[course.label], course.confidence)
 
     def is_course(label: str) -> bool:
-        is_word = len(label) > 3 or label.isupper()
+        if find_codes(label):
+            return True
+        is_word = len(label.replace(" ", "")) > 3
         if is_coded_sheet:
-            return bool(find_codes(label)) or (label in reliable_labels and is_word)
-        return label in reliable_labels or is_word
+            return confidences[label] >= RELIABLE_CONFIDENCE and (is_word or label.isupper())
+        if is_word:
+            return confidences[label] >= MIN_LABEL_CONFIDENCE or (
+                " " in label and label[0].isupper()
+            )
+        return confidences[label] >= (
+            MIN_LABEL_CONFIDENCE if label[0].isupper() else RELIABLE_CONFIDENCE
+        )
 
     return [meeting for meeting in meetings if is_course(meeting.course.label)]
+
+
+def split_electives(meetings: Sequence[Meeting]) -> list[Meeting]:
+    """Split a label such as "AI/ML" when each part is a course elsewhere on the sheet."""
+    labels = {meeting.course.label for meeting in meetings}
+    result = []
+    for meeting in meetings:
+        parts = [part.strip() for part in meeting.course.label.split("/")]
+        if len(parts) > 1 and labels.issuperset(parts):
+            result += [replace(meeting, course=Course(part)) for part in parts]
+        else:
+            result.append(meeting)
+    return result
 
 
 def merge_touching(meetings: Sequence[Meeting]) -> list[Meeting]:
@@ -86,7 +108,8 @@ def _is_same_class(earlier: Meeting, later: Meeting) -> bool:
         if similarity < (100 if are_reliable else MIN_ROOM_SIMILARITY):
             return False
     lecturers = first.lecturer or "", second.lecturer or ""
-    if all(lecturers) and fuzz.partial_ratio(*lecturers) < MIN_LECTURER_SIMILARITY:
+    is_comparable = all(lecturers) and first.name == second.name
+    if is_comparable and fuzz.partial_ratio(*lecturers) < MIN_LECTURER_SIMILARITY:
         return False
     if later.time == earlier.time:
         return True

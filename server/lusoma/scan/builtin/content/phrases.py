@@ -44,27 +44,28 @@ MIN_BREAK_SIMILARITY = 80
 
 _NO_CLASS_PATTERN = re.compile(
     r"(free|off|holiday|nil|none|n/?a|tb[ad]|empty|vacant|tea|weekend|day off)"
-    r"( (slot|period|day|hour|time))?|.*\b(no|n.t have|don.?t have) (class|lecture).*|end of .*",
+    r"( ?(slot|period|day|hour|time))?|.*\b(no|n.t have|don.?t have) (class|lecture).*|end of .*",
     re.IGNORECASE,
 )
 _TITLE = r"(?:Dr|Mr|Mrs|Ms|Miss|Prof|Engr|Er|Sir|Madam|Mdm|Rev|Assoc|Asst|Smt)"
 _ROOM_WORD = r"(?i:room|rm|hall|venue|block|bldg|building|theat(?:re|er)|auditorium|location)"
 _ONLINE = r"(?i:online|virtual|zoom)\s?\d*"
 _LECTURER_PATTERN = re.compile(
-    rf"(?:\b[A-Z]+-)?\b(?:{_TITLE}\b[., ]|(?:DR|MRS?|MS|PROF)(?:\.| (?=[A-Z]\w{{3}}))"
+    rf"\b(?:{_TITLE}\b[., ]|(?:DR|MRS?|MS|PROF)(?:\.| (?=[A-Z]\w{{3}}))"
     r"|(?i:lecturer|instructor|teacher|faculty|staff) ?:)"
 )
 _TRAILING_ROOM_PATTERN = re.compile(
     rf"(?<=\w)(?:[ ,/@–—-]+(?={_ROOM_WORD}\b[ .:#-]*(?i:no\W*)?\w*\d|{_ONLINE}$"
-    rf"|(?:[A-Z]\d?[- ]?)?\d{{3}}[A-Z]?$|(?:L?LT|LH|LR|CR)[- ]?\d)| ?[-–—,/@] ?(?=(?i:lab)\W?\d))"
+    rf"|(?:[A-Z]\d?[- ]?)?\d{{3}}[A-Z]?$|(?:L?LT|LH|LR|CR)[- ]?\d)| ?[-–—,/@]+ ?(?=(?i:lab)\W?\d))"
 )
 _ROOM_PATTERN = re.compile(
-    rf".*\b(?:{_ROOM_WORD}\b|(?i:lab)\W?(?:[A-Z]?\d|[A-H]\b)).*|{_ONLINE}"
-    rf"|(?:[A-Z]{{1,4}}[-_ ]){{0,2}}[A-Z]{{0,4}}\d[-\w/.]{{0,6}}(?: [A-Z])?|\w+_\w*\d"
+    rf".*\b(?:{_ROOM_WORD}\b|(?i:lab)\W?(?:[A-F]?\d|[A-H]\b)).*|{_ONLINE}"
+    rf"|(?:[A-Z]{{1,4}}[-_ ]){{0,2}}[A-Z]{{0,4}}\d[-\w/.]{{0,6}}(?: [A-Z])?"
+    rf"|[a-z]-\d+|L?LT ?\w{{1,2}}|\w+_\w*\d"
 )
 _NOTE_PATTERN = re.compile(
     r"(?i:(?:\d+ )?(?:lecture|lec|theory|practicals?|tutorial|tut|class|on.campus)s?(?: ?\d+)?"
-    r"|(?:group|grp|batch|section|sec|weeks?|wks?|year)\b[ :.-]*(?:\w{1,2}\b[-\d, ]*))"
+    r"|(?:group|grp|batch|section|sec|weeks?|wks?|year)\b[ :.-]*(?:\w{1,2}\b.*))"
     r"|[A-Z]\d(?:[+/,&] ?[A-Z]\d)+|\d{1,2}[:.]\d\d ?(?i:[ap]m)?"
 )
 _BATCH_PATTERN = re.compile(r"(?:^|(?<=[ /,]))([A-HS](?:\d|[Il](?=-\w{2})) ?[-:] ?)(?=[A-Za-z]{2})")
@@ -87,8 +88,12 @@ def is_break(text: str) -> bool:
 
 
 def clean_text(text: str) -> str:
-    """Strip stray marks from the ends of `text` and restore misread Roman numerals."""
+    """Strip stray marks from the ends of `text` and restore a misread capital I."""
     text = re.sub(r"(?<=[ -])[|Il]{1,3}(?=$|[ )])", lambda match: "I" * len(match[0]), text)
+    text = re.sub(
+        r"\b(?:[A-Z]+l[A-Z]*|lo?[A-Z]+)\b", lambda match: match[0].replace("l", "I"), text
+    )
+    text = re.sub(r"(?<=-) ?[!\]]$", "I", text)
     text = re.sub(r"^[^\w(]+|[^\w.)+#]+$", "", text.strip("_ "))
     return _FIELD_LABEL_PATTERN.sub("", text)
 
@@ -132,8 +137,13 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
         elif is_wrapped_code and is_below and _is_leading_line(first_line, lines):
             joined[-1] = (f"{previous} {line.text}", first_line)
         else:
-            joined.append((line.text, line))
+            readings = (line.text, *line.alternatives)
+            joined.append((next(filter(_starts_with_code, readings), line.text), line))
     return joined
+
+
+def _starts_with_code(text: str) -> bool:
+    return any(code.start <= 1 and len(code.prefix) > 2 for code in find_codes(text))
 
 
 def _is_leading_line(line: TextLine, lines: Sequence[TextLine]) -> bool:
@@ -146,7 +156,9 @@ def _split_brackets(text: str, line: TextLine) -> list[Phrase]:
     phrases: list[Phrase] = []
     for index, part in enumerate(_BRACKET_PATTERN.split(text)):
         if index % 2 == 0:
-            phrases += _split_fields(part, line)
+            # After a bracket, a slash starts another class.
+            for piece in part.split("/") if index else [part]:
+                phrases += _split_fields(piece, line)
         elif part.strip().lower() == "lab" and phrases:
             phrases[-1] = replace(phrases[-1], text=f"{phrases[-1].text} ({part})")
         else:

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
+from statistics import mode
 
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
@@ -18,6 +19,10 @@ SAME_NAME_SIMILARITY = 99
 # Longer labels of different courses differ in more than one letter.
 MAX_AMBIGUOUS_LENGTH = 7
 
+# When this share of the codes has one length, a longer code is suspect.
+UNIFORM_CODE_SHARE = 0.8
+
+_DOUBLED_PATTERN = re.compile(r"(?<=[A-Z]{2})(?:[S5](?=5)|O(?=0)|I(?=1))")
 _LOOKALIKES = str.maketrans("OQIl|$SZ", "00111552")
 
 
@@ -42,6 +47,7 @@ def fold_lookalikes(text: str) -> str:
 
 def unify_labels(courses: Sequence[Course]) -> list[Course]:
     """Return `courses`, each with the best supported spelling of its label."""
+    courses = _remove_doubled_characters(courses)
     spellings: dict[str, _Spelling] = defaultdict(_Spelling)
     for course in courses:
         spellings[course.label].confidences.append(course.confidence)
@@ -57,6 +63,21 @@ def unify_labels(courses: Sequence[Course]) -> list[Course]:
             options, key=lambda other: _count_edits(label, other), default=label
         )
     return [replace(course, label=corrections[course.label]) for course in courses]
+
+
+def _remove_doubled_characters(courses: Sequence[Course]) -> list[Course]:
+    """Correct "ELCS550" and "ELC5550", where Tesseract gave both of its readings of one glyph."""
+    keys = [fold_lookalikes(course.label) for course in courses if find_codes(course.label)]
+    usual_length = mode(map(len, keys)) if keys else 0
+    if sum(len(key) == usual_length for key in keys) < UNIFORM_CODE_SHARE * len(keys):
+        return list(courses)
+    return [
+        replace(course, label=_DOUBLED_PATTERN.sub("", course.label, count=1))
+        if len(fold_lookalikes(course.label)) == usual_length + 1
+        and course.confidence < RELIABLE_CONFIDENCE
+        else course
+        for course in courses
+    ]
 
 
 def _count_edits(first: str, second: str) -> int:
@@ -76,15 +97,15 @@ def _is_misreading(label: str, accepted: str, spellings: dict[str, _Spelling]) -
             return True
     if edit_count > 2:
         return False
-    if spelling.names and other.names:
+    if spelling.names and other.names and find_codes(label):
         similarity = max(
             fuzz.ratio(name, rival) for name in spelling.names for rival in other.names
         )
+        if spelling.is_doubtful and not other.is_doubtful:
+            return similarity >= MIN_NAME_SIMILARITY
         is_rare = 2 * len(spelling.confidences) <= len(other.confidences)
-        if spelling.is_doubtful or is_rare:
-            return similarity >= (
-                MIN_NAME_SIMILARITY if spelling.is_doubtful else SAME_NAME_SIMILARITY
-            )
+        if is_rare or key in accepted_key:
+            return edit_count == 1 and similarity >= SAME_NAME_SIMILARITY
     # Different courses often differ in one digit or numeral, so only letters are corrected.
     if edit_count > 1 or _get_numbers(label) != _get_numbers(accepted):
         return False

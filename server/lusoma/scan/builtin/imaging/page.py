@@ -20,7 +20,12 @@ from lusoma.scan.builtin.imaging.segmentation import (
     find_line_boxes,
     select_glyphs,
 )
-from lusoma.scan.builtin.imaging.separators import Separators, add_edges, find_rules
+from lusoma.scan.builtin.imaging.separators import (
+    Separators,
+    add_edges,
+    find_rules,
+    remove_underlines,
+)
 from lusoma.scan.builtin.imaging.straighten import estimate_homography, warp_image
 from lusoma.scan.builtin.imaging.survey import survey_text
 
@@ -82,6 +87,7 @@ def segment_page(color: Pixels, glyph_height: float) -> Page:
     boxes = find_line_boxes(glyphs, separators, glyph_height)
     if len(boxes) > MAX_LINE_COUNT:
         return Page(color, [], separators)
+    separators = remove_underlines(separators, boxes, glyph_height)
     ink[apply_dilation(rule_mask, 3, 3) > glyphs] = 0
     return Page(color, crop_lines(boxes, ink, glyphs, separators, glyph_height), separators)
 

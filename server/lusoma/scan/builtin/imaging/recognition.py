@@ -24,6 +24,10 @@ WORD_LEVEL = cast(RIL, RIL.WORD)
 # In pixels. Tesseract reads a wide border at the ends of a line as punctuation.
 VERTICAL_BORDER = 7
 HORIZONTAL_BORDER = 1
+# The share of a line that its words span, allowing for punctuation that was dropped.
+MIN_COVERAGE = 0.7
+# Two readings below this confidence are of a picture, and a third would be no better.
+MIN_LEGIBLE_CONFIDENCE = 45
 TIME_CHARACTERS = "0123456789:.- AMPampto"
 
 
@@ -38,6 +42,7 @@ class RecognitionPass:
 TEXT_PASSES = (
     RecognitionPass(30, SINGLE_LINE, sharpening=0.9),
     RecognitionPass(34, RAW_LINE),
+    RecognitionPass(23, SINGLE_LINE, sharpening=1.6),
 )
 TIME_PASSES = (
     RecognitionPass(40, SINGLE_LINE, sharpening=2.0, whitelist=TIME_CHARACTERS),
@@ -83,16 +88,22 @@ class TextRecognizer:
     def _read_line(self, image: LineImage) -> TextLine:
         stroke_width = measure_stroke_width(image.ink)
         if image.is_vertical:
-            readings = [self._recognize(_rotate(image, turns), TEXT_PASSES[0]) for turns in (1, 3)]
+            readings = [
+                self._recognize(_rotate(image, turns), step)
+                for turns in (1, 3)
+                for step in TEXT_PASSES[:2]
+            ]
             best = max(readings, key=compute_confidence)
             words = tuple(replace(word, x=image.box.x) for word in best)
             return TextLine(words, image.box, stroke_width)
         readings = []
         for step in TEXT_PASSES:
             readings.append(self._recognize(image, step))
-            if compute_confidence(readings[-1]) >= RELIABLE_CONFIDENCE:
+            if _is_settled(readings, image):
                 break
-        best, *others = sorted(readings, key=compute_confidence, reverse=True)
+        best, *others = sorted(
+            readings, key=lambda words: -_measure_support(words, readings, image)
+        )
         if len(best) == 1:
             best = (replace(best[0], text=restore_capitals(best[0].text, image.ink)),)
         return TextLine(best, image.box, stroke_width, tuple(map(_join_words, others)))
@@ -118,6 +129,28 @@ class TextRecognizer:
         return tuple(words)
 
 
+def _score_reading(words: tuple[Word, ...], image: LineImage) -> float:
+    """Return the confidence of `words`, halved when Tesseract skipped a part of the line."""
+    is_complete = words and words[-1].x.high - words[0].x.low > MIN_COVERAGE * image.box.x.length
+    return compute_confidence(words) / (1 if is_complete else 2)
+
+
+def _measure_support(
+    words: tuple[Word, ...], readings: list[tuple[Word, ...]], image: LineImage
+) -> float:
+    agreeing = (other for other in readings if _join_words(other) == _join_words(words))
+    return _score_reading(words, image) + sum(_score_reading(other, image) for other in agreeing)
+
+
+def _is_settled(readings: list[tuple[Word, ...]], image: LineImage) -> bool:
+    """Return whether the last reading is reliable or confirmed, or the line is hopeless."""
+    scores = [_score_reading(words, image) for words in readings]
+    if len(readings) == 1:
+        return scores[0] >= RELIABLE_CONFIDENCE
+    are_equal = len(set(map(_join_words, readings))) == 1
+    return are_equal or not MIN_LEGIBLE_CONFIDENCE <= max(scores) < RELIABLE_CONFIDENCE
+
+
 def _rotate(image: LineImage, quarter_turns: int) -> LineImage:
     return replace(image, ink=np.ascontiguousarray(np.rot90(image.ink, quarter_turns)))
 
@@ -127,11 +160,13 @@ def _join_words(words: tuple[Word, ...]) -> str:
 
 
 def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
-    """Return `ink` as sharpened black text on white, with a border."""
+    """Return `ink` as sharpened black text on white, with a border and without an underline."""
     values = ink.astype(np.float32)
     values += step.sharpening * (values - cv2.GaussianBlur(values, (0, 0), step.line_height / 9))
     background, foreground = np.percentile(values, (35, 98))
     background = max(background, 0)
     darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
+    lower_rows = darkness[-len(darkness) // 4 :]
+    lower_rows[np.percentile(lower_rows, 12, axis=1) > 0.4] = 0
     border = ((VERTICAL_BORDER, VERTICAL_BORDER), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
     return np.pad(as_pixels(255 - 255 * darkness), border, constant_values=255)

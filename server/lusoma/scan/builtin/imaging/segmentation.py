@@ -11,7 +11,6 @@ from lusoma.scan.builtin.geometry import (
     enclose_boxes,
     enclose_spans,
     find_runs,
-    group_connected,
 )
 from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.morphology import (
@@ -31,6 +30,8 @@ MIN_THIN_CONTRAST = 0.33
 GLYPH_REACH = 0.6
 # A pixel row with less than this share of a line's typical ink separates two touching lines.
 LINE_GAP_DENSITY = 0.25
+# The height of a rotated word of three letters, divided by its width.
+MIN_ROTATED_ASPECT = 2.0
 
 
 @dataclass(frozen=True)
@@ -98,28 +99,31 @@ def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float)
 def crop_lines(
     boxes: list[Box], ink: Pixels, glyphs: Pixels, separators: Separators, glyph_height: float
 ) -> list[LineImage]:
-    """Crop each of `boxes`, after joining the single glyphs of a rotated word."""
+    """Crop each of `boxes`, and also each stack of them that could be a rotated word."""
 
-    def are_stacked(first: Box, second: Box) -> bool:
-        if -first.y.measure_overlap(second.y) > 0.45 * max(first.x.length, second.x.length):
-            return False
-        upper, lower = sorted((first.y.center, second.y.center))
-        is_separated = separators.horizontal[upper:lower, first.x.center].any()
-        return first.x.is_aligned_with(second.x) and not is_separated
-
-    lines = []
-    for stack in group_connected([box for box in boxes if _is_narrow(box)], are_stacked):
-        outline = enclose_boxes(stack)
-        if outline.y.length > 2.2 * outline.x.length and outline.x.length > 0.7 * glyph_height:
-            outline = _extend_vertically(outline, glyphs, separators)
-            lines.append(_crop_line(outline, ink, is_vertical=True))
-            boxes = [box for box in boxes if not outline.contains_center(box)]
-    return lines + [_crop_line(box, ink, is_vertical=False) for box in boxes]
+    rotated: list[Box] = []
+    for box in sorted(filter(_is_narrow, boxes), key=lambda box: -box.x.length):
+        if box.x.length < 0.7 * glyph_height or any(word.contains_center(box) for word in rotated):
+            continue
+        outline = _extend_vertically(box, glyphs, separators)
+        parts = [
+            other
+            for other in boxes
+            if outline.y.contains(other.y.center) and outline.x.measure_overlap(other.x) > 0
+        ]
+        outline = enclose_boxes([outline, *parts])
+        if outline.y.length > MIN_ROTATED_ASPECT * outline.x.length:
+            rotated.append(outline)
+    return [_crop_line(box, ink, is_vertical=False) for box in boxes] + [
+        _crop_line(box, ink, is_vertical=True) for box in rotated
+    ]
 
 
 def _extend_vertically(box: Box, glyphs: Pixels, separators: Separators) -> Box:
     """Extend the rotated word `box` over the glyphs that were too flat to count as lines."""
-    column = apply_closing(glyphs[:, box.x.low : box.x.high], 1, box.x.length / 2).any(axis=1)
+    column = apply_closing(
+        glyphs[:, box.x.low : box.x.high].max(axis=1, keepdims=True), 1, 0.6 * box.x.length
+    ).any(axis=1)
     runs = find_runs(column & (separators.horizontal[:, box.x.center] == 0))
     return Box(box.x, enclose_spans([box.y, *(run for run in runs if run.is_aligned_with(box.y))]))
 
@@ -144,7 +148,7 @@ def _merge_overlapping(boxes: list[Box]) -> list[Box]:
 
 
 def _is_narrow(box: Box) -> bool:
-    return box.x.length < 2 * box.y.length
+    return box.x.length < 2.5 * box.y.length
 
 
 def _split_touching_lines(box: Box, glyphs: Pixels, glyph_height: float) -> list[Box]:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from lusoma.scan.builtin.geometry import Box
+from lusoma.scan.builtin.geometry import Box, Span
 from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
@@ -74,6 +74,16 @@ def add_edges(rules: Separators, color: Pixels, glyphs: Pixels, glyph_height: fl
         apply_dilation(rules.horizontal | horizontal, 1, thickness),
         apply_dilation(rules.vertical | vertical, thickness, 1),
     )
+
+
+def remove_underlines(separators: Separators, lines: list[Box], glyph_height: float) -> Separators:
+    """Erase each horizontal separator that runs under one of `lines` and ends where it ends."""
+    horizontal = separators.horizontal.copy()
+    for line in lines:
+        below = Span(line.y.center, line.y.high + round(0.7 * glyph_height))
+        region = horizontal[Box(line.x.expand(glyph_height), below).slices]
+        region[(region[:, 0] | region[:, -1]) == 0] = 0
+    return Separators(horizontal, separators.vertical)
 
 
 def _find_uniform_runs(ink: Pixels, width: float, height: float) -> Pixels:

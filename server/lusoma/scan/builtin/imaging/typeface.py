@@ -9,6 +9,8 @@ from lusoma.scan.builtin.imaging.morphology import Pixels
 
 MAX_ABBREVIATION_LENGTH = 5
 
+# A wide first letter reaches over the next one.
+_OVERHANG_PATTERN = re.compile(r"[MTW][a-z]+")
 _CAPITALS = str.maketrans("il|eb", "IIICD")
 
 
@@ -27,11 +29,13 @@ def restore_capitals(text: str, ink: Pixels) -> str:
     if len(text) > MAX_ABBREVIATION_LENGTH or not re.fullmatch(r"[A-Z&|bceijklopsuvwxyz]+", text):
         return text
     strokes = ink > ink.max() * 0.6
+    glyph_count = len(find_runs(strokes.any(axis=0)))
+    deduplicated = (
+        re.sub(r"(?<=C)c|(?<=O)o|(?<=S)s", "", text) if len(text) > glyph_count > 1 else text
+    )
     tops = [
-        int(strokes[:, run.low : run.high].any(axis=1).argmax())
-        for run in find_runs(strokes.any(axis=0))
+        part.any(axis=1).argmax() for part in np.array_split(strokes, len(deduplicated), axis=1)
     ]
-    deduplicated = re.sub(r"(?<=C)c|(?<=O)o|(?<=S)s", "", text) if len(text) > len(tops) else text
-    if len(deduplicated) != len(tops) or max(tops) - min(tops) > 0.1 * len(ink):
+    if max(tops) - min(tops) > 0.1 * len(ink) or _OVERHANG_PATTERN.fullmatch(text):
         return text
     return deduplicated.translate(_CAPITALS).upper()

@@ -87,18 +87,39 @@ def split_at_slots(
         ]
     if _differ_in_fill(sheet, cell.box, table):
         return [cell]
+    if len(parts) == 1 and _is_centered_in_part(parts[0], span, direction, sheet.line_height):
+        return parts
+    ruled = select_ruled(sheet, boundaries, direction, header=axis.box, table=table)
+    return split_cell(cell, [item for item in boundaries if item not in ruled], direction)
+
+
+def select_ruled(
+    sheet: Sheet, boundaries: list[int], direction: Direction, *, header: Box, table: Box
+) -> list[int]:
+    """Return the `boundaries` with a rule elsewhere, whose absence therefore merges two cells."""
     across = direction.perpendicular
     coverage = np.maximum(
-        sheet.measure_coverage(direction, axis.box.get_span(across)),
+        sheet.measure_coverage(direction, header.get_span(across)),
         2 * sheet.measure_coverage(direction, table.get_span(across)),
     )
     margin = round(sheet.line_height / 2)
-    unruled = [
+    return [
         position
         for position in boundaries
-        if coverage[max(0, position - margin) : position + margin].max() < MIN_SIDE_COVERAGE
+        if coverage[max(0, position - margin) : position + margin].max() >= MIN_SIDE_COVERAGE
     ]
-    return split_cell(cell, unruled, direction)
+
+
+def _is_centered_in_part(part: Cell, whole: Span, direction: Direction, line_height: float) -> bool:
+    """Return whether the text is centred in `part`, and neither centred nor aligned in `whole`."""
+    text, span = enclose_lines(part.lines).get_span(direction), part.box.get_span(direction)
+    margin = min(text.low - whole.low, whole.high - text.high)
+    is_centered = abs(text.center - span.center) < line_height / 2
+    return (
+        is_centered
+        and margin > 1.5 * line_height
+        and not span.expand(-line_height).contains(whole.center)
+    )
 
 
 def _are_separate_classes(parts: list[Cell], direction: Direction, line_height: float) -> bool:

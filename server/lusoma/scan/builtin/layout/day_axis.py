@@ -92,7 +92,7 @@ def _discard_strays(labels: list[DayLabel], direction: Direction) -> list[DayLab
     for (first, second), distance in zip(pairwise(labels), distances, strict=True):
         day_count = (second.weekday - first.weekday) % len(DAY_NAMES)
         is_near = distance < MAX_PITCH_RATIO * median(distances) * max(day_count, 1)
-        is_ascending = first.weekday <= second.weekday and day_count < FRIDAY
+        is_ascending = first.weekday % len(DAY_NAMES) <= second.weekday and day_count < FRIDAY
         is_regular = abs(distance / median(distances) - day_count) < 0.3 and len(labels) > 2
         are_certain = first.is_certain and second.is_certain
         if is_near and (day_count == 1 or (is_ascending and (are_certain or is_regular))):

@@ -7,6 +7,7 @@ from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, en
 from lusoma.scan.builtin.layout.bands import find_bands
 from lusoma.scan.builtin.layout.cell_splitting import (
     list_inner_boundaries,
+    select_ruled,
     split_at_printed_times,
     split_at_slots,
     split_cell,
@@ -121,11 +122,25 @@ class _Grid:
         is_rotated = all(line.box.x.length < 1.5 * line.box.y.length for line in region.lines)
         if len(cuts) + 1 >= MIN_BANNER_DAY_COUNT and is_rotated:
             return
+        if cuts and self._is_merged_across_days(region, cuts):
+            for label, band in zip(self._day_axis.labels, self._day_bands, strict=True):
+                if span.is_aligned_with(band):
+                    yield label.weekday, region
+            return
         for cell in split_cell(region, cuts, self._day_direction):
             position = self._get_position(enclose_lines(cell.lines))
             for label, band in zip(self._day_axis.labels, self._day_bands, strict=True):
                 if band.contains(position):
                     yield label.weekday, cell
+
+    def _is_merged_across_days(self, region: Cell, cuts: list[int]) -> bool:
+        """Return whether `region` is one class, printed once in the middle of several days."""
+        direction = self._day_direction
+        span, text = region.box.get_span(direction), enclose_lines(region.lines).get_span(direction)
+        is_centered = abs(text.center - span.center) < self._sheet.line_height
+        is_one_block = text.length < span.length / (len(cuts) + 1) or len(region.lines) == 1
+        ruled = select_ruled(self._sheet, cuts, direction, header=self._box, table=self._box)
+        return is_centered and is_one_block and ruled == cuts and region.lines[0].is_reliable
 
     def _split_by_time(self, cell: Cell) -> Iterator[tuple[TimeRange, Cell]]:
         direction = self._time_direction

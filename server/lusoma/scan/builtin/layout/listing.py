@@ -40,7 +40,9 @@ def place_list_rows(sheet: Sheet) -> list[Placement]:
     placements = []
     previous_columns: dict[ColumnKind, str] = {}
     for printed, band in zip(ranges, bands, strict=True):
-        lines = _select_row(body, band)
+        headings = [item.box.y.high for item in day_labels if item.box.y.high < printed.box.y.low]
+        is_first = printed is ranges[0] and header is None
+        lines = _select_row(body, Span(max([band.low, *headings]), band.high) if is_first else band)
         columns = _read_columns(header, lines)
         weekdays = _read_weekdays(lines, columns) or _inherit_weekday(sheet, day_labels, printed)
         # A course that meets several times prints its code once beside all of its times.
@@ -108,7 +110,8 @@ def _inherit_weekday(sheet: Sheet, labels: list[DayLabel], printed: _PrintedRang
     headings = [
         label
         for label in labels
-        if sum(label.box.y.is_aligned_with(other.box.y) for other in labels) == 1
+        if label.is_certain
+        and sum(label.box.y.is_aligned_with(other.box.y) for other in labels) == 1
     ]
     for label in headings:
         cell = sheet.find_enclosure(label.box)

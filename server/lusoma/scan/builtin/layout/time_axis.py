@@ -25,7 +25,7 @@ RANGE_SNAP_SHARE = 0.35
 CALENDAR_SNAP_SHARE = 0.13
 # An edge inside a slot is rounded to the first of these steps, in minutes, that is near enough.
 ROUNDING_STEPS = (30, 15, 10, 5)
-ROUNDING_TOLERANCE = 4
+ROUNDING_TOLERANCE = 5
 
 
 @dataclass(frozen=True)
@@ -93,10 +93,13 @@ def build_time_axis(
 def _fill_gaps(slots: list[Slot]) -> list[Slot]:
     """Add a slot wherever a full-width band between two `slots` has no readable label."""
     filled = slots[:1]
+    pause = median_low(
+        [second.time.start - first.time.end for first, second in pairwise(slots)] or [0]
+    )
     for first, second in pairwise(slots):
         gap = Span(first.span.high, second.span.low)
         if gap.length > 0.6 * min(first.span.length, second.span.length):
-            filled.append(Slot(gap, TimeRange(first.time.end, second.time.start)))
+            filled.append(Slot(gap, TimeRange(first.time.end + pause, second.time.start - pause)))
         filled.append(second)
     return filled
 

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
+from statistics import median
 
 from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_spans, group_connected
 from lusoma.scan.builtin.layout.clock_times import parse_times, remove_times
@@ -13,7 +14,7 @@ from lusoma.scan.builtin.text import TextLine, enclose_lines, sort_lines
 # Letters that may remain in a label besides its times, as misread marks do.
 MAX_STRAY_LETTER_COUNT = 3
 # In line heights: the two times of a label may have a line that reads "to" between them.
-MAX_LABEL_LINE_GAP = 2.6
+MAX_LABEL_LINE_GAP = 3.4
 
 _LABEL_WORD_PATTERN = re.compile(
     r"to|from|[ap]\.?m|noon|hrs|hour|period|slot|lecture|session|time|break|lunch|recess|tea"
@@ -87,8 +88,10 @@ def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]
 def _find_misread_lines(
     sheet: Sheet, lines: list[TextLine], extent: Span, across: Direction
 ) -> list[TextLine]:
-    min_digit_count = min(sum(map(str.isdigit, line.text)) for line in lines) - 2
-    reach = enclose_lines(lines).get_span(across.perpendicular)
+    along = across.perpendicular
+    min_digit_count = max(2, min(map(_count_digits, lines)) // 2 - 1)
+    usual_width = median(line.box.x.length for line in lines)
+    reach = enclose_lines(lines).get_span(along)
     reach = reach.expand(2.5 * reach.length / len(lines))
     return [
         line
@@ -96,9 +99,20 @@ def _find_misread_lines(
         if extent.contains(line.box.get_span(across).center)
         and reach.contains(line.box.get_span(across.perpendicular).center)
         and not line.is_reliable
-        and sum(map(str.isdigit, line.text)) >= max(2, min_digit_count / 2)
+        and (
+            _count_digits(line) >= min_digit_count or 0.85 < line.box.x.length / usual_width < 1.15
+        )
+        and not any(
+            line.box.get_span(along).is_aligned_with(other.box.get_span(along))
+            and not _are_single_times(other)
+            for other in lines
+        )
         and not is_time_line(line)
     ]
+
+
+def _count_digits(line: TextLine) -> int:
+    return sum(map(str.isdigit, line.text))
 
 
 def _are_single_times(*lines: TextLine) -> bool:
@@ -107,7 +121,7 @@ def _are_single_times(*lines: TextLine) -> bool:
 
 def _share_header_row(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
     """Return whether the lines are in one row whose labels wrap onto several lines."""
-    gap = -first.box.y.measure_overlap(second.box.y) / sheet.line_height
+    gap = -first.box.y.measure_overlap(second.box.y) / max(first.box.y.length, second.box.y.length)
     if first.box.x.is_aligned_with(second.box.x):
         return gap < MAX_LABEL_LINE_GAP and _are_single_times(first, second)
     return gap < 1 and sheet.cell_boxes[first.box].y.contains(second.box.y.center)

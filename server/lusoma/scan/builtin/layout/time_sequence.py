@@ -9,7 +9,7 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from itertools import pairwise, product
-from statistics import mean
+from statistics import fmean
 from typing import NamedTuple
 
 from rapidfuzz.distance import Levenshtein
@@ -39,6 +39,8 @@ PLAUSIBLE_EXCESS_HOURS = 2
 UNREAD_COST = 0.1
 # Labels this many positions away still propose candidates.
 NEIGHBOUR_RADIUS = 3
+
+_SIMILAR_DIGITS = str.maketrans("356", "888")
 
 Readings = Sequence[str]
 
@@ -90,7 +92,7 @@ def _fit_sequence(
         for first, second in product(*neighbours)
         if second.start >= first.end and second != first
     ]
-    agreement = mean(len({_get_digits(text) for text in readings}) == 1 for readings in labels)
+    agreement = fmean(len({_get_digits(text) for text in readings}) == 1 for readings in labels)
     digit_cost = MIN_DIGIT_COST + agreement * (MAX_DIGIT_COST - MIN_DIGIT_COST)
     fits = [
         _find_cheapest_path(labels, likely, possible, _Spacing(duration, gap), digit_cost)
@@ -176,12 +178,22 @@ def _count_corrections(readings: Readings, option: TimeRange) -> float:
     """Return how many digits of `readings` are wrong if the label says `option`."""
     ends = [option.start, option.end] if option.duration else [option.start]
     spellings = ["".join(parts) for parts in product(*map(_list_spellings, ends))]
+    digit_readings = list(filter(None, map(_get_digits, readings)))
+    if not digit_readings:
+        return 0
+    # A label has several readings only when it is hard to read; similar digits then cost half.
+    tables = ({}, _SIMILAR_DIGITS) if len(readings) > 1 else ({},)
     distances = [
-        min(Levenshtein.distance(digits, spelling) for spelling in spellings)
-        for text in readings
-        if (digits := _get_digits(text))
+        fmean(
+            min(
+                Levenshtein.distance(digits.translate(table), text.translate(table))
+                for text in spellings
+            )
+            for table in tables
+        )
+        for digits in digit_readings
     ]
-    return (min(distances) + mean(distances)) / 2 if distances else 0
+    return (min(distances) + fmean(distances)) / 2
 
 
 def _get_digits(text: str) -> str:
