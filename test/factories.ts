@@ -129,3 +129,23 @@ export function buildAccountWrites(records: Records, userId: string): PendingWri
     payloads.map((payload) => buildWrite(entity as Entity, payload))
   );
 }
+
+/** Returns `semesterCount` semesters with one result each, whose marks cycle through `marks`. */
+export function buildGradeHistory(semesterCount: number, marks: number[]): Records {
+  const semester = Array.from({ length: semesterCount }, (_, index) =>
+    buildSemester({
+      id: randomUUID(),
+      name: `Year ${Math.floor(index / 2) + 1}, Semester ${(index % 2) + 1}`,
+      startDate: `${2010 + index}-01-18`,
+      endDate: `${2010 + index}-05-22`
+    })
+  );
+  const courseResult = semester.map(({ id }, index) =>
+    buildResult({
+      semesterId: id,
+      courseCode: `CSC${1100 + index}`,
+      mark: marks[index % marks.length]
+    })
+  );
+  return buildRecords({ semester, courseResult });
+}

@@ -1,8 +1,9 @@
 import { App } from '../../src/App';
 import { PickerContext } from '../../src/components/ui/PlatformPicker';
+import { findApiUrl } from '../apiUrl';
 import { BrowserPicker } from './BrowserPicker';
 import { NotificationBanner } from './NotificationBanner';
-import type { BrowserServices } from './services';
+import { createBrowserServices } from './services';
 
 const PICKER = { Picker: BrowserPicker };
 
@@ -17,9 +18,9 @@ const PHONE_FRAME_CSS = `
   }
 `;
 
-type Props = { services: BrowserServices };
+const services = createBrowserServices(findApiUrl(window.location.href));
 
-export function BrowserPreview({ services }: Props) {
+export function BrowserPreview() {
   return (
     <PickerContext value={PICKER}>
       <style>{PHONE_FRAME_CSS}</style>

@@ -10,7 +10,7 @@ import { FakeNotifier } from '../FakeNotifier';
 
 const TOKEN_KEY = 'preview/token';
 
-export type BrowserServices = Services & { notifier: FakeNotifier };
+type BrowserServices = Services & { notifier: FakeNotifier };
 
 const tokenStorage: TokenStorage = {
   loadToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -1,0 +1,93 @@
+import { Platform } from 'react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { toInstant } from '../../src/domain/dates';
+
+// Each round runs the promises and renders that the previous one started.
+const IDLE_ROUND_COUNT = 4;
+
+type Name = string | RegExp;
+
+export async function waitForIdle(): Promise<void> {
+  for (let round = 0; round < IDLE_ROUND_COUNT; round += 1) await advanceTime(0);
+}
+
+export function advanceTime(durationMs: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, and waits for everything that it starts. */
+export async function performAction(action: () => unknown): Promise<void> {
+  await act(async () => void action());
+  await waitForIdle();
+}
+
+export function pressControl(role: string, name: Name): Promise<void> {
+  return performAction(() => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function selectOption(name: Name): Promise<void> {
+  return pressControl('radio', name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl('tab', name);
+}
+
+export function setSwitch(name: string, value: boolean): Promise<void> {
+  return performAction(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+}
+
+export async function fillFields(values: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(values)) {
+    await performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
+
+/** Picks `YYYY-MM-DD` or `HH:mm` through the platform's picker. */
+export async function pickValue(label: string, text: string): Promise<void> {
+  const value = text.includes(':') ? toInstant('2027-03-15', text) : toInstant(text);
+  if (Platform.OS === 'android') {
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onValueChange }) => onValueChange({}, value));
+  }
+  await pressButton(new RegExp(`^${label},`));
+  if (Platform.OS === 'ios') {
+    await performAction(() =>
+      screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, value)
+    );
+    await pressButton('Done');
+  }
+}
+
+export function dragGesture(testId: string, translationX: number, translationY = 0): Promise<void> {
+  const origin = { translationX: 0, translationY: 0 };
+  const target = { translationX, translationY };
+  const events = [
+    { state: State.BEGAN, ...origin },
+    { state: State.ACTIVE, ...origin },
+    target,
+    { state: State.END, ...target }
+  ];
+  return performAction(() => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
+export function setLayoutSize(element, width: number, height: number): Promise<void> {
+  return performAction(() =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } })
+  );
+}
+
+/** Sends the app to the background, and brings it back at `time`. */
+export async function resumeApp({ isForeground }, time = new Date()): Promise<void> {
+  await performAction(() => isForeground.setValue(false));
+  jest.setSystemTime(time);
+  await performAction(() => isForeground.setValue(true));
+}
