@@ -5,6 +5,5 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../asset
 
 module.exports = {
   ...config,
-  platforms: [...config.platforms, 'web'],
-  web: { favicon: '../assets/splash-icon.png' }
+  platforms: [...config.platforms, 'web']
 };

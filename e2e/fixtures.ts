@@ -19,14 +19,14 @@ const MAX_BATCH_SIZE = 200;
 // Chromium itself logs each failed request, which the offline and error cases cause on purpose.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
-export type TestAccount = SignInResponse & { email: string };
+type TestAccount = SignInResponse & { email: string };
 
 type Fixtures = {
   createAccount: (records: Records) => Promise<TestAccount>;
-  /** Opens the app on Today, signed in to `account`, by default in the test's own page. */
+  /** Opens the app on Today, signed in to `account`, in the test's page. A null `now` is real time. */
   openApp: (
     account: TestAccount,
-    options?: { page?: Page; now?: Date; query?: string }
+    options?: { page?: Page; now?: Date | null; query?: string }
   ) => Promise<void>;
   /** A generated photo of a printed timetable, with the classes that it shows. */
   timetablePhoto: { filePath: string; entries: ScannedEntry[] };
@@ -64,7 +64,7 @@ export const test = baseTest.extend<Fixtures, { server: ApiProcess }>({
 
   openApp: ({ page: defaultPage, server }, provide) =>
     provide(async (account, { page = defaultPage, now = SAMPLE_NOW, query = '' } = {}) => {
-      await page.clock.setFixedTime(now);
+      if (now) await page.clock.setFixedTime(now);
       await page.goto(`${server.url}/health`);
       await page.evaluate(({ token, ...identity }) => {
         localStorage.setItem('v1/onboarded', 'true');

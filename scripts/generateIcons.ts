@@ -5,7 +5,7 @@ import { fixedColors } from '../src/theme/colors';
 import { LOGO_CORNER_RADIUS, LOGO_SHAPES } from '../src/theme/logo';
 
 type IconSpec = {
-  name: string;
+  filePath: string;
   sizePixels: number;
   logoScale: number;
   cornerRadius?: number;
@@ -13,12 +13,23 @@ type IconSpec = {
 };
 
 const ICONS: IconSpec[] = [
-  { name: 'icon', sizePixels: 1024, logoScale: 1, cornerRadius: 0 },
-  { name: 'splash-icon', sizePixels: 512, logoScale: 1, cornerRadius: LOGO_CORNER_RADIUS },
+  { filePath: 'assets/icon.png', sizePixels: 1024, logoScale: 1, cornerRadius: 0 },
+  {
+    filePath: 'assets/splash-icon.png',
+    sizePixels: 512,
+    logoScale: 1,
+    cornerRadius: LOGO_CORNER_RADIUS
+  },
+  {
+    filePath: 'dev/public/favicon.ico',
+    sizePixels: 64,
+    logoScale: 1,
+    cornerRadius: LOGO_CORNER_RADIUS
+  },
   // Android's masks can hide all but the central 61% of an adaptive icon.
-  { name: 'adaptive-icon', sizePixels: 1024, logoScale: 0.66 },
-  { name: 'monochrome-icon', sizePixels: 1024, logoScale: 0.66, isMonochrome: true },
-  { name: 'notification-icon', sizePixels: 96, logoScale: 1.45, isMonochrome: true }
+  { filePath: 'assets/adaptive-icon.png', sizePixels: 1024, logoScale: 0.66 },
+  { filePath: 'assets/monochrome-icon.png', sizePixels: 1024, logoScale: 0.66, isMonochrome: true },
+  { filePath: 'assets/notification-icon.png', sizePixels: 96, logoScale: 1.45, isMonochrome: true }
 ];
 
 function buildSvg({ logoScale, cornerRadius, isMonochrome }: IconSpec): string {
@@ -38,5 +49,5 @@ function buildSvg({ logoScale, cornerRadius, isMonochrome }: IconSpec): string {
 
 for (const icon of ICONS) {
   const image = new Resvg(buildSvg(icon), { fitTo: { mode: 'width', value: icon.sizePixels } });
-  writeFileSync(path.join(__dirname, `../assets/${icon.name}.png`), image.render().asPng());
+  writeFileSync(path.join(__dirname, '..', icon.filePath), image.render().asPng());
 }

@@ -3,7 +3,7 @@ import type { PixelRect } from '../services/types';
 
 const MIN_CROP_FRACTION = 0.15;
 
-export type Size = { width: number; height: number };
+type Size = { width: number; height: number };
 
 /** The edges of a crop, as fractions of the rotated photo's size. */
 export type CropBox = { left: number; top: number; right: number; bottom: number };

@@ -41,6 +41,7 @@ export function formatDateRange(
   { startDate, endDate }: DateRange,
   style: 'medium' | 'dayMonth'
 ): string {
+  if (startDate === endDate) return formatDate(endDate, style);
   let startStyle: DateStyle = style;
   if (startDate.slice(0, 4) === endDate.slice(0, 4)) startStyle = 'dayMonth';
   if (startDate.slice(0, 7) === endDate.slice(0, 7)) startStyle = 'day';

@@ -43,7 +43,7 @@ export const DEGREE_CLASSES = [
   { name: 'Pass', minCgpa: 200 }
 ] as const;
 
-export type DegreeClassBand = (typeof DEGREE_CLASSES)[number];
+type DegreeClassBand = (typeof DEGREE_CLASSES)[number];
 
 export function roundMark(mark: number): number {
   return Math.round(mark);

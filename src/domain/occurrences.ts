@@ -65,7 +65,7 @@ export function getExamPeriod(exam: Pick<Exam, 'startsAt' | 'endsAt'>): Period {
   };
 }
 
-export function areOverlapping(first: MinuteRange, second: MinuteRange): boolean {
+function areOverlapping(first: MinuteRange, second: MinuteRange): boolean {
   return first.startMinute < second.endMinute && second.startMinute < first.endMinute;
 }
 

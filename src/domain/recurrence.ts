@@ -21,13 +21,13 @@ export type Schedule = Pick<
   | 'excludedDates'
 >;
 
-export type ScheduleDate = {
+type ScheduleDate = {
   date: IsoDate;
   /** `cancelled` is the student's choice; `noLectures` follows from the semester's dates. */
   status: 'scheduled' | 'cancelled' | 'noLectures';
 };
 
-export type SemesterPhase =
+type SemesterPhase =
   | { kind: 'notStarted' | 'teaching' | 'lecturesEnded' | 'ended' }
   | { kind: 'break'; semesterBreak: SemesterBreak };
 

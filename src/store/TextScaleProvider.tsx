@@ -2,6 +2,7 @@ import { createContext, use, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, Text, type LayoutChangeEvent } from 'react-native';
 import { textVariants } from '../theme/tokens';
 
+const MAX_SIDE_BY_SIDE_SCALE = 1.35;
 const PROBE_STYLE = textVariants.secondary;
 
 const TextScaleContext = createContext(1);
@@ -9,6 +10,11 @@ const TextScaleContext = createContext(1);
 /** Returns how much larger than designed the system draws small text. */
 export function useTextScale(): number {
   return use(TextScaleContext);
+}
+
+/** True when text is so large that side-by-side layouts stack. */
+export function useIsTextLarge(): boolean {
+  return useTextScale() > MAX_SIDE_BY_SIDE_SCALE;
 }
 
 /** Measures a line of text, because Android 14 does not scale it linearly with `fontScale`. */

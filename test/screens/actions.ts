@@ -1,6 +1,6 @@
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { toInstant } from '../../src/domain/dates';
@@ -25,7 +25,10 @@ export async function performAction(action: () => unknown): Promise<void> {
 }
 
 export function pressControl(role: string, name: Name): Promise<void> {
-  return performAction(() => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+  // An open sheet covers the screen under it.
+  const sheet = screen.UNSAFE_queryByType(Modal);
+  const control = (sheet ? within(sheet) : screen).getByRole(role, { name });
+  return performAction(() => fireEvent.press(control));
 }
 
 export function pressButton(name: Name): Promise<void> {
@@ -38,10 +41,6 @@ export function selectOption(name: Name): Promise<void> {
 
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
-}
-
-export function setSwitch(name: string, value: boolean): Promise<void> {
-  return performAction(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
 }
 
 export async function fillFields(values: Record<string, string>): Promise<void> {

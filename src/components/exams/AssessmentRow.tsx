@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findOverlappingExam, type Assessment } from '../../domain/assessments';
 import { getCourseColor } from '../../domain/courses';
 import { toTimeOfDay } from '../../domain/dates';
-import { formatDate, formatTime, formatTimeRange, joinDetails } from '../../domain/formatting';
+import { formatDate, formatTime, formatTimeRange } from '../../domain/formatting';
 import { getExamPeriod } from '../../domain/occurrences';
 import { createUpsert, type Deadline } from '../../domain/records';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
@@ -12,7 +12,7 @@ import { usePlanner } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import { minHeights, spacing } from '../../theme/tokens';
 import { Checkbox } from '../ui/Checkbox';
-import { DetailRow } from '../ui/DetailRow';
+import { CodeAndTime, DetailRow } from '../ui/DetailRow';
 import { Column, Row } from '../ui/Flex';
 import { IconText } from '../ui/IconText';
 import { ListRow } from '../ui/ListRow';
@@ -51,13 +51,14 @@ export function AssessmentRow({ assessment }: Props) {
           <ListRow
             leading={<DateTile date={date} color={getCourseColor(currentCourses, courseCode)} />}
             title={title}
-            subtitle={joinDetails(
-              courseCode !== title && courseCode,
-              `${formatDate(date, 'shortWeekday')} ${time}`
-            )}
+
             trailing={<CountdownTag assessment={assessment} />}
             onPress={() => navigation.navigate('ExamEditor', { id })}
           >
+            <CodeAndTime
+              code={courseCode === title ? null : courseCode}
+              time={`${formatDate(date, 'shortWeekday')} ${time}`}
+            />
             <DetailRow>
               {isExam ? (
                 <IconText icon='mapPin' text={record.venue} numberOfLines={1} />

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { useTextScale } from '../../store/TextScaleProvider';
+import { useIsTextLarge } from '../../store/TextScaleProvider';
 import { Column, Row } from '../ui/Flex';
 import { IsPairedContext } from './Field';
 import { FieldError } from './FieldError';
-
-const MAX_PAIRED_TEXT_SCALE = 1.35;
 
 type FieldElement = ReactElement<{ name: string }>;
 
@@ -16,7 +14,7 @@ export function FieldPair({ children, isFirstNarrow }: Props) {
   const { getFieldState } = useFormContext();
   const formState = useFormState();
   const [first, second] = children;
-  if (useTextScale() > MAX_PAIRED_TEXT_SCALE)
+  if (useIsTextLarge())
     return (
       <Column gap='md'>
         {first}

@@ -3,7 +3,7 @@ import { useFormField } from '../../hooks/useFormField';
 import { TextBox, type TextBoxProps } from '../ui/TextBox';
 import { Field } from './Field';
 
-export type TextFieldProps = TextBoxProps & {
+type TextFieldProps = TextBoxProps & {
   name: string;
   label: string;
   hint?: string;

@@ -1,19 +1,14 @@
 import { useFormField } from '../../hooks/useFormField';
-import { RowGroup } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { Toggle } from '../ui/Toggle';
+import { Card } from '../ui/Card';
+import { ToggleRow } from '../ui/ToggleRow';
 
 type Props = { name: string; label: string; description: string };
 
 export function ToggleField({ name, label, description }: Props) {
   const { value, setValue } = useFormField<boolean>(name);
   return (
-    <RowGroup>
-      <ListRow
-        title={label}
-        subtitle={description}
-        trailing={<Toggle label={label} value={value} onChange={setValue} />}
-      />
-    </RowGroup>
+    <Card>
+      <ToggleRow title={label} subtitle={description} value={value} onChange={setValue} />
+    </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-gifted-charts';
 import { formatGpa, MAX_GPA } from '../../domain/grading';
@@ -13,7 +13,7 @@ import { ChartCard } from './ChartCard';
 
 const PLOT_HEIGHT = 130;
 const AXIS_WIDTH = 28;
-const MIN_POINT_SPACING = 44;
+const MIN_LABEL_WIDTH = 36;
 const POINT_SIZE = 12;
 
 type Props = { semesters: GradedSemester[]; cgpaHistory: number[] };
@@ -65,59 +65,61 @@ export function GpaChart({ semesters, cgpaHistory }: Props) {
   );
 
   function renderChart(width: number) {
-    const pointSpacing = Math.max(
-      MIN_POINT_SPACING * textScale,
-      (width - axisWidth) / semesters.length
-    );
-    const plotWidth = pointSpacing * semesters.length;
+    const plotWidth = width - axisWidth;
+    const pointSpacing = plotWidth / semesters.length;
+    // Crowded points share labels, counted back from the latest semester.
+    const labelStep = Math.ceil((MIN_LABEL_WIDTH * textScale) / pointSpacing);
+    const labelStyle = { width: labelStep * pointSpacing };
     return (
-      <ScrollView horizontal>
-        <View style={[styles.chart, { width: axisWidth + plotWidth }]}>
-          <LineChart
-            data={semesters.map(({ gpa }) => ({
-              value: gpa - axisStart,
-              customDataPoint: renderPoint
-            }))}
-            data2={cgpaHistory.map((cgpa) => ({ value: cgpa - axisStart }))}
-            maxValue={MAX_GPA - axisStart}
-            noOfSections={(MAX_GPA - axisStart) / 100}
-            formatYLabel={(label) => ((Number(label) + axisStart) / 100).toFixed(1)}
-            width={plotWidth}
-            height={PLOT_HEIGHT * textScale}
-            spacing={pointSpacing}
-            initialSpacing={pointSpacing / 2}
-            endSpacing={0}
-            disableScroll
-            color1={colors.accent}
-            color2={hues.orange.solid}
-            thickness={2.5}
-            strokeDashArray2={[5, 5]}
-            dataPointsWidth={POINT_SIZE}
-            dataPointsHeight={POINT_SIZE}
-            dataPointsColor2={hues.orange.solid}
-            dataPointsRadius2={3.5}
-            rulesType='solid'
-            rulesColor={colors.outline}
-            xAxisColor={colors.outline}
-            xAxisLabelsHeight={0}
-            yAxisThickness={0}
-            yAxisLabelWidth={axisWidth}
-            yAxisTextStyle={[textVariants.caption, { color: colors.foregroundMuted }]}
-          />
-          <Row align='flex-start' style={{ paddingLeft: axisWidth }}>
-            {semesters.map(({ semester, gpa }) => (
-              <Column key={semester.id} fill>
-                <Typography variant='tag' isCentered isTabular>
-                  {formatGpa(gpa)}
-                </Typography>
-                <Typography variant='caption' isMuted isCentered numberOfLines={2}>
-                  {abbreviateName(semester.name)}
-                </Typography>
-              </Column>
-            ))}
-          </Row>
-        </View>
-      </ScrollView>
+      <>
+        <LineChart
+          data={semesters.map(({ gpa }) => ({
+            value: gpa - axisStart,
+            customDataPoint: renderPoint
+          }))}
+          data2={cgpaHistory.map((cgpa) => ({ value: cgpa - axisStart }))}
+          maxValue={MAX_GPA - axisStart}
+          noOfSections={(MAX_GPA - axisStart) / 100}
+          formatYLabel={(label) => ((Number(label) + axisStart) / 100).toFixed(1)}
+          width={plotWidth}
+          height={PLOT_HEIGHT * textScale}
+          spacing={pointSpacing}
+          initialSpacing={pointSpacing / 2}
+          endSpacing={0}
+          disableScroll
+          color1={colors.accent}
+          color2={hues.orange.solid}
+          thickness={2.5}
+          strokeDashArray2={[5, 5]}
+          dataPointsWidth={POINT_SIZE}
+          dataPointsHeight={POINT_SIZE}
+          dataPointsColor2={hues.orange.solid}
+          dataPointsRadius2={3.5}
+          rulesType='solid'
+          rulesColor={colors.outline}
+          xAxisColor={colors.outline}
+          xAxisLabelsHeight={0}
+          yAxisThickness={0}
+          yAxisLabelWidth={axisWidth}
+          yAxisTextStyle={[textVariants.caption, { color: colors.foregroundMuted }]}
+        />
+        <Row align='flex-start' style={{ paddingLeft: axisWidth }}>
+          {semesters.map(({ semester, gpa }, index) => (
+            <Column key={semester.id} fill align='center'>
+              {(semesters.length - 1 - index) % labelStep === 0 && (
+                <Column style={labelStyle}>
+                  <Typography variant='tag' isCentered isTabular>
+                    {formatGpa(gpa)}
+                  </Typography>
+                  <Typography variant='caption' isMuted isCentered numberOfLines={2}>
+                    {abbreviateName(semester.name)}
+                  </Typography>
+                </Column>
+              )}
+            </Column>
+          ))}
+        </Row>
+      </>
     );
   }
 
@@ -129,7 +131,6 @@ export function GpaChart({ semesters, cgpaHistory }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { overflow: 'hidden' },
   point: { width: POINT_SIZE, height: POINT_SIZE, borderWidth: 2.5, borderRadius: radii.pill },
   legendDot: { width: 10, height: 10, borderRadius: radii.pill },
   legendDash: { width: 10, height: 3, marginLeft: spacing.sm, borderRadius: radii.pill }

@@ -44,7 +44,7 @@ export function GradeCountChart({ results, gradeScale }: Props) {
             height={PLOT_HEIGHT}
             barWidth={width / bars.length - spacing.sm}
             spacing={spacing.sm}
-            initialSpacing={spacing.xs}
+            initialSpacing={0}
             endSpacing={0}
             barBorderRadius={radii.block}
             hideAxesAndRules

@@ -13,6 +13,7 @@ type Props<T extends FieldValues> = PropsWithChildren<{
   title: string;
   editor: Editor<T>;
   onSave: (values: T) => void;
+  isSaveDisabled?: boolean;
   /** Adds a Delete button that asks first. */
   deletion?: Confirmation;
   /** Stands beside Save when there is no `deletion`. */
@@ -23,6 +24,7 @@ export function EditorLayout<T extends FieldValues>({
   title,
   editor,
   onSave,
+  isSaveDisabled,
   deletion,
   secondaryButton,
   children
@@ -42,6 +44,7 @@ export function EditorLayout<T extends FieldValues>({
         secondary={deletion ? deleteButton : secondaryButton}
         primary={{
           label: t('common.save'),
+          disabled: isSaveDisabled,
           onPress: editor.form.handleSubmit((values) => onSave(values))
         }}
       />

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { formatTimeRange, formatWeekday, joinDetails } from '../../domain/formatting';
+import { formatTimeRange, formatWeekday } from '../../domain/formatting';
 import type { ReviewRow } from '../../domain/scanReview';
 import { useDisplayPreferences } from '../../store/PlannerProvider';
 import { spacing } from '../../theme/tokens';
 import { Checkbox } from '../ui/Checkbox';
+import { CodeAndTime, DetailRow } from '../ui/DetailRow';
 import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
+import { IconText } from '../ui/IconText';
 import { SplitRow } from '../ui/SplitRow';
 import { Tag, TagGroup } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
@@ -31,7 +33,8 @@ export function ProposalRow({
   const { t } = useTranslation();
   const { use24h } = useDisplayPreferences();
   const time = formatTimeRange(proposal, use24h);
-  const name = `${proposal.courseCode}, ${formatWeekday(proposal.weekday)} ${time}`;
+  const { courseCode, courseName, weekday, room, lecturer } = proposal;
+  const name = `${courseCode}, ${formatWeekday(weekday)} ${time}`;
 
   const actions = (
     <Row>
@@ -45,12 +48,12 @@ export function ProposalRow({
       <Touchable role='checkbox' aria-checked={isSelected} onPress={onToggle} style={styles.toggle}>
         <Checkbox isChecked={isSelected} />
         <Column fill>
-          <Typography variant='rowTitle'>
-            {joinDetails(proposal.courseCode, proposal.courseName)}
-          </Typography>
-          <Typography variant='secondary' isMuted isTabular>
-            {joinDetails(time, proposal.room, proposal.lecturer)}
-          </Typography>
+          <Typography variant='rowTitle'>{courseName}</Typography>
+          <CodeAndTime code={courseCode === courseName ? null : courseCode} time={time} />
+          <DetailRow>
+            <IconText icon='mapPin' text={room} />
+            <IconText icon='user' text={lecturer} />
+          </DetailRow>
           <TagGroup>
             {isDuplicate && <Tag label={t('scan.review.duplicate')} />}
             {!isDuplicate && overlappingCode !== null && (

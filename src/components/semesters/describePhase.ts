@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/dates';
-import { formatDate } from '../../domain/formatting';
+import { formatDate, formatDateRange } from '../../domain/formatting';
 import type { Semester } from '../../domain/records';
 import { getSemesterPhase } from '../../domain/recurrence';
 import { i18n } from '../../i18n';
@@ -7,22 +7,23 @@ import { i18n } from '../../i18n';
 /** Says why `semester` has no lectures on `date`. Returns null on a teaching day. */
 export function describePhase(semester: Semester, date: IsoDate): string | null {
   const phase = getSemesterPhase(semester, date);
-  const describe = (
-    kind: Exclude<typeof phase.kind, 'teaching'>,
-    name: string,
-    boundary: IsoDate
-  ) => i18n.t(`semesters.phase.${kind}`, { name, date: formatDate(boundary, 'long') });
+  const { name, startDate, endDate, teachingEndDate } = semester;
 
   switch (phase.kind) {
     case 'teaching':
       return null;
     case 'notStarted':
-      return describe(phase.kind, semester.name, semester.startDate);
+      return i18n.t('semesters.phase.notStarted', { name, date: formatDate(startDate, 'long') });
     case 'break':
-      return describe(phase.kind, phase.semesterBreak.name, phase.semesterBreak.endDate);
+      return i18n.t('semesters.phase.break', {
+        name: phase.semesterBreak.name,
+        dates: formatDateRange(phase.semesterBreak, 'dayMonth')
+      });
     case 'lecturesEnded':
-      return describe(phase.kind, semester.name, semester.teachingEndDate ?? semester.endDate);
+      return i18n.t('semesters.phase.lecturesEnded', {
+        date: formatDate(teachingEndDate ?? endDate, 'long')
+      });
     case 'ended':
-      return describe(phase.kind, semester.name, semester.endDate);
+      return i18n.t('semesters.phase.ended', { name, date: formatDate(endDate, 'long') });
   }
 }

@@ -23,6 +23,7 @@ export function PreferenceRows() {
 
   const weekStartControl = (
     <SegmentedControl
+      isCompact
       label={t('settings.weekStart')}
       options={[
         { value: 'mon', label: formatWeekday(1, 'shortWeekday') },
@@ -34,6 +35,7 @@ export function PreferenceRows() {
   );
   const timeFormatControl = (
     <SegmentedControl
+      isCompact
       label={t('settings.timeFormat')}
       options={[
         { value: true, label: t('settings.hours24') },

@@ -12,7 +12,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { Toggle } from '../ui/Toggle';
+import { ToggleRow } from '../ui/ToggleRow';
 import { SelectRow } from './SelectRow';
 
 const CLASS_REMINDER_OFFSETS = [null, 10, 15, 30] as const;
@@ -36,16 +36,11 @@ export function ReminderRows() {
       <Notice message={saveError ?? error} />
       {isOn && <ReminderNotice />}
       <RowGroup>
-        <ListRow
+        <ToggleRow
           leading={<IconTile icon='bell' hue='amber' />}
           title={t('settings.reminders.notifications')}
-          trailing={
-            <Toggle
-              label={t('settings.reminders.notifications')}
-              value={isOn}
-              onChange={(notificationsOn) => updateProfile({ notificationsOn })}
-            />
-          }
+          value={isOn}
+          onChange={(notificationsOn) => updateProfile({ notificationsOn })}
         />
         {isOn && (
           <SelectRow

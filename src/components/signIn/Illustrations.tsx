@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useTextScale } from '../../store/TextScaleProvider';
+import { useIsTextLarge } from '../../store/TextScaleProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { ChatBubble } from '../assistant/ChatBubble';
@@ -14,8 +14,6 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Typography } from '../ui/Typography';
 
-const MAX_ILLUSTRATED_TEXT_SCALE = 1.3;
-
 const EXAMPLE_CLASSES = [
   { name: 'literacy', hue: 'blue', start: '08:00', end: '10:00' },
   { name: 'calculus', hue: 'teal', start: '11:00', end: '13:00' },
@@ -25,7 +23,7 @@ const EXAMPLE_CLASSES = [
 /** Decoration only: screen readers skip it, and large text takes its room. */
 function IllustrationFrame({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  if (useTextScale() > MAX_ILLUSTRATED_TEXT_SCALE) return null;
+  if (useIsTextLarge()) return null;
   return (
     <Column aria-hidden justify='center' style={[styles.frame, { backgroundColor: colors.muted }]}>
       <Card isPadded style={styles.card}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { formatTimeRange, joinDetails } from '../../domain/formatting';
+import { formatTime, formatTimeRange, joinDetails } from '../../domain/formatting';
 import type { Occurrence } from '../../domain/occurrences';
 import { useDisplayPreferences } from '../../store/PlannerProvider';
 import type { Hue } from '../../theme/colors';
@@ -64,7 +64,7 @@ export function WeekBlockContent({ occurrence, text, hue, height, isNarrow }: Pr
         numberOfLines={minutes < 50 ? 1 : 2}
         style={styles.code}
       >
-        {label.replace(/^([A-Z]+)(\d)/, '$1 $2')}
+        {minutes < 50 ? label : label.replace(/^([A-Z]+)(\d)/, '$1 $2')}
       </Typography>
       {detail && minutes >= 80 ? (
         <Typography
@@ -85,11 +85,13 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
   const { use24h } = useDisplayPreferences();
   const { entity, isCancelled, hasOverlap, startMinute, endMinute } = occurrence;
   const minutes = endMinute - startMinute;
+  // A block shows as much as its duration, and so its height, has room for.
+  const lineCount = minutes < 120 ? 1 : 2;
   const summary = joinDetails(
     isCancelled && t('timetable.cancelled'),
     entity === 'exam' && t('exams.kinds.exam'),
     !isNarrow && text.code !== text.title && text.code,
-    formatTimeRange(occurrence, use24h)
+    isNarrow ? formatTime(occurrence.start, use24h) : formatTimeRange(occurrence, use24h)
   );
 
   return (
@@ -100,7 +102,7 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
           variant='rowTitle'
           color={hue.text}
           isStruck={isCancelled}
-          numberOfLines={minutes < 150 ? 1 : 2}
+          numberOfLines={lineCount}
           style={styles.line}
         >
           {text.title}
@@ -110,7 +112,7 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
             variant='secondary'
             color={hue.text}
             isTabular
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.line}
           >
             {summary}
@@ -119,7 +121,7 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
         {minutes >= 90 && (
           <DetailRow>
             <IconText icon='mapPin' text={text.location} color={hue.text} numberOfLines={1} />
-            {minutes >= 120 && (
+            {minutes >= 120 && !isNarrow && (
               <IconText icon='user' text={text.lecturer} color={hue.text} numberOfLines={1} />
             )}
           </DetailRow>

@@ -31,6 +31,7 @@ export function PeriodControls({ mode, week, onModeChange, onWeekStep, onReset }
   return (
     <Row wrap style={styles.controls}>
       <SegmentedControl
+        isCompact
         label={t('timetable.view')}
         options={MODES.map((value) => ({ value, label: t(`timetable.modes.${value}`) }))}
         value={mode}

@@ -23,9 +23,13 @@ export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Prop
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
+  const maxFontScale = selectedDate ? undefined : WEEK_GRID_MAX_FONT_SCALE;
 
   return (
-    <Row testID='week-strip' style={selectedDate ? styles.dayStrip : styles.weekStrip}>
+    <Row
+      testID={selectedDate ? 'day-strip' : 'week-strip'}
+      style={selectedDate ? styles.dayStrip : styles.weekStrip}
+    >
       {dates.map((date) => {
         const isHighlighted = date === (selectedDate ?? today);
         const todayColor = date === today ? colors.accent : undefined;
@@ -42,7 +46,8 @@ export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Prop
               variant={todayColor ? 'captionStrong' : 'caption'}
               isMuted
               color={todayColor}
-              maxFontSizeMultiplier={WEEK_GRID_MAX_FONT_SCALE}
+              isFitted
+              maxFontSizeMultiplier={maxFontScale}
             >
               {formatDate(date, 'shortWeekday')}
             </Typography>
@@ -56,7 +61,8 @@ export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Prop
                 variant='rowTitle'
                 isTabular
                 color={isHighlighted ? colors.onAccentFill : todayColor}
-                maxFontSizeMultiplier={WEEK_GRID_MAX_FONT_SCALE}
+                isFitted
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {formatDate(date, 'day')}
               </Typography>
@@ -78,8 +84,10 @@ const styles = StyleSheet.create({
   dayStrip: { paddingHorizontal: spacing.xs },
   day: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.xs },
   number: {
-    width: 30,
-    height: 30,
+    minWidth: 30,
+    minHeight: 30,
+    maxWidth: '100%',
+    padding: spacing.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill

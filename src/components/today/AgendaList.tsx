@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { findFeaturedClass, findFreeGaps } from '../../domain/agenda';
 import { formatDuration } from '../../domain/formatting';
@@ -14,7 +13,7 @@ import { IconText } from '../ui/IconText';
 import { Section } from '../ui/Section';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
-import { AgendaRow } from './AgendaRow';
+import { AgendaGap, AgendaRow } from './AgendaRow';
 
 type Props = {
   title: string;
@@ -57,12 +56,12 @@ export function AgendaList({ title, occurrences, minuteOfDay = Infinity }: Props
         return (
           <Fragment key={key}>
             {freeMinutes !== undefined && (
-              <View style={styles.gap}>
+              <AgendaGap>
                 <IconText
                   icon='coffee'
                   text={t('today.freeFor', { duration: formatDuration(freeMinutes) })}
                 />
-              </View>
+              </AgendaGap>
             )}
             <Touchable
               aria-label={buildOccurrenceLabel(occurrence, text, profile.use24h)}
@@ -84,7 +83,3 @@ export function AgendaList({ title, occurrences, minuteOfDay = Infinity }: Props
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  gap: { paddingLeft: 64 }
-});

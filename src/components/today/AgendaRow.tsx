@@ -24,6 +24,16 @@ type Props = PropsWithChildren<
   }
 >;
 
+function useTimeWidth(): number {
+  const { use24h } = useDisplayPreferences();
+  return (use24h ? TIME_WIDTHS.hours24 : TIME_WIDTHS.hours12) * useTextScale();
+}
+
+/** A note between two rows, indented like their blocks. */
+export function AgendaGap({ children }: PropsWithChildren) {
+  return <View style={{ paddingLeft: useTimeWidth() + spacing.lg }}>{children}</View>;
+}
+
 /** `children` are drawn behind the text. */
 export function AgendaRow({
   title,
@@ -40,7 +50,7 @@ export function AgendaRow({
   const { use24h } = useDisplayPreferences();
   const textScale = useTextScale();
   const { fill, text, solid } = isCancelled ? cancelledHue : hues[hue];
-  const timeWidth = (use24h ? TIME_WIDTHS.hours24 : TIME_WIDTHS.hours12) * textScale;
+  const timeWidth = useTimeWidth();
 
   return (
     <Row gap='sm' wrap>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { ClassOccurrence } from '../../domain/agenda';
-import { formatDuration, formatTimeRange, joinDetails } from '../../domain/formatting';
+import { formatDuration, formatTimeRange } from '../../domain/formatting';
 import { useOpenOccurrence } from '../../hooks/useOpenOccurrence';
 import { useDisplayPreferences } from '../../store/PlannerProvider';
 import { fixedColors } from '../../theme/colors';
 import { HeroCard } from '../ui/Card';
-import { DetailRow } from '../ui/DetailRow';
+import { CodeAndTime, DetailRow } from '../ui/DetailRow';
 import { IconText } from '../ui/IconText';
 import { RingGauge } from '../ui/RingGauge';
 import { SplitRow } from '../ui/SplitRow';
@@ -59,12 +59,11 @@ export function ClassHero({ occurrence, minuteOfDay }: Props) {
           <Typography variant='heading' color={white} numberOfLines={3}>
             {courseName}
           </Typography>
-          <Typography variant='secondary' color={white} isTabular>
-            {joinDetails(
-              courseCode !== courseName && courseCode,
-              formatTimeRange(occurrence, use24h)
-            )}
-          </Typography>
+          <CodeAndTime
+            code={courseCode === courseName ? null : courseCode}
+            time={formatTimeRange(occurrence, use24h)}
+            color={white}
+          />
           <DetailRow>
             <IconText icon='mapPin' text={room} color={white} isStrong numberOfLines={2} />
             <IconText icon='user' text={lecturer} color={white} isStrong numberOfLines={1} />

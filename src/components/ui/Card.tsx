@@ -20,7 +20,7 @@ export function Card({ isPadded, style, ...viewProps }: Props) {
   );
 }
 
-export function Divider() {
+function Divider() {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.outline }]} />;
 }

@@ -15,6 +15,8 @@ type Props = PropsWithChildren<{
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
+  role?: 'button' | 'switch';
+  isChecked?: boolean;
 }>;
 
 /** `children` appear under the subtitle. */
@@ -26,6 +28,8 @@ export function ListRow({
   trailing,
   hasChevron,
   onPress,
+  role,
+  isChecked,
   children
 }: Props) {
   const content = (
@@ -33,7 +37,7 @@ export function ListRow({
       {leading}
       <Column fill>
         <SplitRow trailing={trailing}>
-          <Typography variant='rowTitle' color={titleColor}>
+          <Typography variant='rowTitle' color={titleColor} numberOfLines={4}>
             {title}
           </Typography>
           {subtitle ? (
@@ -49,7 +53,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );

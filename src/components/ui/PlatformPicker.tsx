@@ -20,7 +20,7 @@ export type PickerProps = PropsWithChildren<
 >;
 
 /** Opens the system's date or time picker when `children` is tapped. */
-export function PlatformPicker({
+function PlatformPicker({
   mode,
   label,
   valueText,

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsTextLarge } from '../../store/TextScaleProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { minHeights, radii, shadows, spacing } from '../../theme/tokens';
 import { Column, Row } from './Flex';
@@ -14,12 +15,19 @@ export type ChoiceProps<T> = {
   onChange: (value: T) => void;
 };
 
+type Props<T> = ChoiceProps<T> & {
+  /** Sizes the segments by their labels, instead of sharing the parent's width equally. */
+  isCompact?: boolean;
+};
+
 export function SegmentedControl<T extends string | boolean>({
   label,
   options,
   value,
-  onChange
-}: ChoiceProps<T>) {
+  onChange,
+  isCompact
+}: Props<T>) {
+  const hasEqualSegments = !useIsTextLarge() && !isCompact;
   const { colors, scheme } = useTheme();
   const thumbColor = scheme === 'dark' ? colors.outline : colors.card;
   return (
@@ -38,7 +46,7 @@ export function SegmentedControl<T extends string | boolean>({
             role='radio'
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment]}
           >
             <Column
               justify='center'
@@ -61,6 +69,7 @@ export function SegmentedControl<T extends string | boolean>({
 const styles = StyleSheet.create({
   track: { borderRadius: radii.card },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: minHeights.touchTarget, padding: 3 },
+  equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     paddingHorizontal: spacing.md,

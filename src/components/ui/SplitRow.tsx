@@ -1,16 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTextScale } from '../../store/TextScaleProvider';
+import { useIsTextLarge } from '../../store/TextScaleProvider';
 import type { Spacing } from '../../theme/tokens';
 import { Column, Row } from './Flex';
 
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 90;
 
 type Props = PropsWithChildren<{ trailing: ReactNode; gap?: Spacing }>;
 
 /** Text with `trailing` beside it, or under it when the text would become too narrow. */
 export function SplitRow({ trailing, gap, children }: Props) {
-  const flexBasis = MIN_TEXT_WIDTH * useTextScale();
+  const flexBasis = useIsTextLarge() ? '84%' : MIN_TEXT_WIDTH;
   return (
     <Row gap='sm' wrap>
       <Column gap={gap} style={[styles.text, { flexBasis }]}>

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import type { FormErrors } from './fields';
 
-export type EmailFormValues = { email: string };
+type EmailFormValues = { email: string };
 
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();

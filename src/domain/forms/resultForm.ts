@@ -9,7 +9,7 @@ const DEFAULT_CREDIT_UNITS = 3;
 
 export type NumberRange = typeof CREDIT_UNIT_RANGE;
 
-export type ResultFormValues = {
+type ResultFormValues = {
   courseCode: string;
   courseName: string;
   mark: string;

@@ -4,9 +4,9 @@ import type { Target } from '../targets';
 import { parseDecimal, type FormErrors } from './fields';
 import { parseInRange } from './resultForm';
 
-export const REMAINING_CREDIT_UNIT_RANGE = { min: 1, max: 400, step: 0.5 };
+const REMAINING_CREDIT_UNIT_RANGE = { min: 1, max: 400, step: 0.5 };
 
-export type TargetFormValues = { cgpa: string; creditUnits: string };
+type TargetFormValues = { cgpa: string; creditUnits: string };
 
 /** Returns hundredths, or null unless `text` is a GPA of at most two decimals. */
 function parseGpa(text: string): number | null {

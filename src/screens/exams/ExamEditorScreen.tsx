@@ -82,6 +82,7 @@ function AssessmentEditor({ record, initialEntity }: Props) {
       title={t(`exams.editor.${entity}.${record ? 'edit' : 'add'}`)}
       editor={editor}
       onSave={saveAssessment}
+      isSaveDisabled={!currentSemester}
       deletion={deletion}
     >
       {!record && (

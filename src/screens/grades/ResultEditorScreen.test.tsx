@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   selectOption,
-  setSwitch
+  pressControl
 } from '../../../test/screens/actions';
 import { launchApp, listServerRecords } from '../../../test/screens/launchApp';
 
@@ -71,7 +71,7 @@ describe('an attempt that a retake replaced', () => {
   test('counts again when its editor turns the retake off', async () => {
     await pressButton(/Calculus I/);
 
-    await setSwitch('Retake', false);
+    await pressControl('switch', /^Retake/);
     await pressButton('Save');
 
     expect(screen.getByLabelText('Semester GPA 3.47, CGPA 4.00')).toBeVisible();

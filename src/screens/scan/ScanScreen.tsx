@@ -44,8 +44,11 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   return (
     <StackLayout title={t('scan.title')}>
       <ScreenBody>
-        <Notice message={route.params?.hasFailed ? t('scan.failed') : error} />
-        {isOffline && <Notice tone='caution' icon='wifiOff' message={t('scan.offline')} />}
+        {isOffline ? (
+          <Notice tone='caution' icon='wifiOff' message={t('scan.offline')} />
+        ) : (
+          <Notice message={route.params?.hasFailed ? t('scan.failed') : error} />
+        )}
         {isCameraDenied && (
           <Notice
             tone='caution'

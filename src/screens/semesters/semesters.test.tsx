@@ -5,7 +5,7 @@ import {
   openTab,
   pickValue,
   pressButton,
-  setSwitch
+  pressControl
 } from '../../../test/screens/actions';
 import { launchApp, listServerRecords } from '../../../test/screens/launchApp';
 
@@ -20,7 +20,7 @@ async function openEditor(buttonName, records) {
 test('a new semester is proposed, and can become the current one', async () => {
   const { server } = await openEditor('Add semester');
 
-  await setSwitch('Current semester', true);
+  await pressControl('switch', /^Current semester/);
   await pressButton('Save');
 
   const added = listServerRecords(server, 'semester').at(-1);

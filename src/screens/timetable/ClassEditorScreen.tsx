@@ -119,6 +119,7 @@ function EntryEditor({ entry, startMinute, ...params }: Props) {
       title={t(`timetable.editor.${kind}.${entry ? 'edit' : 'add'}`)}
       editor={editor}
       onSave={saveEntry}
+      isSaveDisabled={kind === 'class' && !currentSemester}
       deletion={deletion}
     >
       {entry ? (

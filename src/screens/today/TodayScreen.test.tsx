@@ -72,7 +72,7 @@ test('lists only the exams of the next 14 days', async () => {
 
 test.each([
   ['2027-01-11', 'Year 2, Semester 2 starts on Monday 18 January.'],
-  ['2027-03-29', 'Easter: no classes up to Monday 29 March.'],
+  ['2027-03-29', 'Easter (26 – 29 Mar): classes are off.'],
   ['2027-05-10', 'Lectures ended on Saturday 1 May.'],
   ['2027-05-24', 'Year 2, Semester 2 ended on Saturday 22 May.']
 ])('says why there are no classes on %s', async (date, expected) => {
