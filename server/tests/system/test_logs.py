@@ -7,12 +7,14 @@ from sqlalchemy import text
 
 from dev.stack.process import wait_until
 from tests.api_client import EMAIL, request_code, sign_in, verify_code
+from tests.assistant.snapshots import build_result, build_semester, build_snapshot
 from tests.factories import build_upsert
-from tests.system.questions import build_question_body
 from tests.system.recovery import open_ready_socket
 
 QUESTION = "What was my mark in Computer Literacy?"
 MARK = 73.625
+RESULT = build_result("CSC1100 Computer Literacy", MARK, "B")
+SNAPSHOT = build_snapshot(semesters=[build_semester("Year 1", "4.00", RESULT)])
 # Every JSON Web Token starts with the Base64 of `{"`.
 TOKEN_PREFIX = "eyJ"
 
@@ -68,7 +70,7 @@ async def test_life_of_an_account_logs_nothing_private(logs, api, client, mailer
     device = await sign_in(client, mailer)
     async with open_ready_socket(api, device.token):
         await push_mark(device)
-        await device.post("/assistant", json=build_question_body(QUESTION, mark=MARK))
+        await device.post("/assistant", json={"question": QUESTION, "snapshot": SNAPSHOT})
         await device.post("/account/deletion")
 
     assert logs.find_private_lines(after="succeeded in") == []

@@ -9,8 +9,8 @@ import schemathesis
 
 from lusoma.api import create_api
 from tests.api_client import EMAIL
+from tests.assistant.snapshots import build_snapshot
 from tests.factories import build_account_writes
-from tests.system.questions import build_question_body
 
 DOCUMENT = create_api().openapi()
 SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)
@@ -51,10 +51,10 @@ def generate_variants(node, value):
         for key, child in node.items():
             for variant in [value, *generate_variants(child, value)]:
                 yield node | {key: variant}
-    elif isinstance(node, list):
-        for index, child in enumerate(node):
-            for variant in [value, *generate_variants(child, value)]:
-                yield [*node[:index], variant, *node[index + 1 :]]
+    elif isinstance(node, list) and node:
+        # The items of a list share one schema, so the first stands for all.
+        for variant in [value, *generate_variants(node[0], value)]:
+            yield [variant, *node[1:]]
 
 
 def assert_conformance(response):
@@ -98,7 +98,7 @@ def test_schemathesis_finds_no_failure(api, device, tmp_path, route_filters):
     [
         ("/auth/otp/request", {"email": EMAIL}),
         ("/auth/otp/verify", {"email": EMAIL, "code": "000000"}),
-        ("/assistant", build_question_body("What do I have next week?")),
+        ("/assistant", {"question": "What is on next week?", "snapshot": build_snapshot()}),
     ],
     ids=["request", "verify", "assistant"],
 )
@@ -110,7 +110,7 @@ async def test_extreme_value_in_any_field_gets_a_documented_response(device, pat
 @each_extreme_value
 async def test_extreme_value_in_any_field_of_a_write_breaks_neither_push_nor_pull(device, value):
     for write in build_account_writes(device.user_id):
-        fields = {key: write[key] for key in write.keys() - {"id"}}
+        fields = {key: field for key, field in write.items() if key != "id"}
         variants = [variant | {"id": str(uuid4())} for variant in generate_variants(fields, value)]
 
         response = await device.post_unchecked_json("/sync", {"writes": [write, *variants]})
