@@ -24,7 +24,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
     )
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=6)
     register_error_handlers(app)
     app.include_router(sync_router)
     app.include_router(auth_router)

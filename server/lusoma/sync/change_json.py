@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, DateTime, Text, cast, func, literal_column
+from sqlalchemy import ColumnElement, DateTime, Text, cast, func, literal_column, select
 
 from lusoma.schemas import to_camel_case
 from lusoma.sync.models import RecordRow, TombstoneRow
@@ -47,5 +47,7 @@ def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
 
 
 def _build_object(members: dict[str, ColumnElement[Any]]) -> ColumnElement[Any]:
-    arguments = [part for key, value in members.items() for part in (quote_constant(key), value)]
-    return func.json_build_object(*arguments)
+    # `row_to_json` is faster than `json_build_object` and adds no spaces.
+    labels = [value.label(key) for key, value in members.items()]
+    row = select(*labels).correlate_except(None).subquery()
+    return select(func.row_to_json(row.table_valued())).scalar_subquery()

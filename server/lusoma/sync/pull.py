@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Select, bindparam, select, union_all
+from sqlalchemy import ColumnElement, Integer, Select, bindparam, select, union_all
 
 from lusoma.auth.sessions import Caller
 from lusoma.database import Database
@@ -11,6 +11,8 @@ from lusoma.sync.models import RecordRow, TombstoneRow
 from lusoma.sync.registry import ENTITIES
 
 PAGE_SIZE = 1000
+
+_ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,8 @@ def _select_changes(model: type[RecordRow], change: ColumnElement[str]) -> Selec
         select(model.revision, change.label("change"))
         .where(model.user_id == bindparam("user_id"), model.revision > bindparam("since"))
         .order_by(model.revision)
+        # Without a limit here, PostgreSQL serialises the rows of all later pages too.
+        .limit(_ROW_LIMIT)
     )
 
 
@@ -36,7 +40,7 @@ _SELECT_PAGE = (
         _select_changes(TombstoneRow, build_delete_json()),
     )
     .order_by("revision")
-    .limit(bindparam("row_limit"))
+    .limit(_ROW_LIMIT)
 )
 
 
