@@ -11,8 +11,8 @@ from websockets.asyncio.client import connect
 from lusoma.sync.schemas import PullResponse, PushResponse
 
 EMAIL = "student@example.com"
-# Shorter than the heartbeat interval, so that a heartbeat cannot pass for an announcement.
-_SOCKET_TIMEOUT_SECONDS = 50
+# Shorter than any heartbeat delay, so that a heartbeat cannot pass for an announcement.
+_SOCKET_TIMEOUT_SECONDS = 40
 
 
 @dataclass

@@ -1,6 +1,7 @@
 """The WebSocket that tells a device the user's current cursor."""
 
 import asyncio
+import random
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -57,10 +58,15 @@ async def _send_cursors(websocket: WebSocket, context: AppContext, token: str) -
                     return
                 await websocket.send_json({"cursor": caller.revision})
                 with suppress(TimeoutError):
-                    async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                    async with asyncio.timeout(_choose_heartbeat_delay()):
                         await wakeup.wait()
         finally:
             disconnect.cancel()
+
+
+def _choose_heartbeat_delay() -> float:
+    # Sockets that reconnected together, after a deployment, would otherwise query together forever.
+    return HEARTBEAT_INTERVAL_SECONDS * random.uniform(0.75, 1)
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:
