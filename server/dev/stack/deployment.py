@@ -18,6 +18,7 @@ from dev.stack.smtp import run_smtp_server
 from lusoma.migrate import migrate_database
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+PING_INTERVAL_SECONDS = 300
 
 # The flags that docs/deployment.md prescribes.
 _UVICORN_FLAGS = (
@@ -25,7 +26,7 @@ _UVICORN_FLAGS = (
     "--timeout-keep-alive=75",
     "--ws-max-size=4096",
     "--ws-per-message-deflate=false",
-    "--ws-ping-interval=300",
+    f"--ws-ping-interval={PING_INTERVAL_SECONDS}",
 )
 _RELAXED_RATE_LIMITS = {
     f"{name}_RATE_LIMIT": "1000000/minute"
