@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
-from enum import Enum
+from enum import StrEnum
 from typing import TypeVar
 
 import numpy as np
@@ -11,7 +11,7 @@ from numpy.typing import ArrayLike
 Item = TypeVar("Item")
 
 
-class Direction(Enum):
+class Direction(StrEnum):
     HORIZONTAL = "horizontal"
     VERTICAL = "vertical"
 

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from lusoma.scan.builtin.content.code_roles import assign_code_roles, remove_group_names
 from lusoma.scan.builtin.content.courses import parse_columns, parse_courses
-from lusoma.scan.builtin.content.fragments import join_fragments
+from lusoma.scan.builtin.content.fragments import join_fragments, resolve_dittos
 from lusoma.scan.builtin.content.legend import read_legend
 from lusoma.scan.builtin.content.meetings import (
     Meeting,
@@ -17,7 +17,7 @@ from lusoma.scan.builtin.content.spelling import unify_labels
 from lusoma.scan.builtin.geometry import Direction
 from lusoma.scan.builtin.layout.grid import place_grid_cells
 from lusoma.scan.builtin.layout.listing import place_list_rows
-from lusoma.scan.builtin.layout.placement import Placement
+from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, Placement
 from lusoma.scan.builtin.layout.sheet import Sheet
 
 
@@ -36,12 +36,12 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
 
 
 def _read_meetings(placements: list[Placement]) -> list[Meeting]:
-    placements = join_fragments(placements)
+    placements = resolve_dittos(join_fragments(placements))
     cells = [split_phrases(placement.cell.lines) for placement in placements]
     cells = assign_code_roles(remove_group_names(cells))
     meetings = []
     for placement, phrases in zip(placements, cells, strict=True):
-        if {"code", "name"} & placement.columns.keys():
+        if COURSE_COLUMNS & placement.columns.keys():
             courses = parse_columns(placement.columns)
         else:
             courses = parse_courses(phrases, placement.cell.box)

@@ -1,9 +1,10 @@
 """Recognised text and its position on the page."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from functools import cached_property
 
-from lusoma.scan.builtin.geometry import Box, Span, enclose_boxes, enclose_spans
+from lusoma.scan.builtin.geometry import Box, Span, enclose_boxes
 
 # Tesseract's readings below this confidence are often wrong.
 RELIABLE_CONFIDENCE = 85
@@ -16,7 +17,7 @@ class Word:
     confidence: float
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, eq=False)
 class TextLine:
     words: tuple[Word, ...]
     box: Box
@@ -25,11 +26,11 @@ class TextLine:
     # Results of further recognition passes over the same pixels.
     alternatives: tuple[str, ...] = ()
 
-    @property
+    @cached_property
     def text(self) -> str:
         return " ".join(word.text for word in self.words)
 
-    @property
+    @cached_property
     def confidence(self) -> float:
         return compute_confidence(self.words)
 
@@ -37,10 +38,12 @@ class TextLine:
     def is_reliable(self) -> bool:
         return self.confidence >= RELIABLE_CONFIDENCE
 
-    def slice_words(self, start: int, stop: int) -> "TextLine":
-        words = self.words[start:stop]
-        box = Box(enclose_spans(word.x for word in words), self.box.y)
-        return TextLine(words, box, self.stroke_width)
+    def move_to(self, box: Box) -> "TextLine":
+        offset = box.x.low - self.box.x.low
+        words = (
+            replace(word, x=Span(word.x.low + offset, word.x.high + offset)) for word in self.words
+        )
+        return replace(self, words=tuple(words), box=box)
 
 
 def compute_confidence(words: tuple[Word, ...]) -> float:

@@ -1,6 +1,6 @@
 """Decides, from the whole sheet, which code-like phrases are courses and which are rooms."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import combinations
@@ -20,7 +20,21 @@ def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
     """Return `cells` with the role ROOM on each code that is no course."""
     room_prefixes = _find_room_prefixes(cells)
     primaries = [_select_primary_code(phrases, room_prefixes) for phrases in cells]
-    course_forms = {_get_form(code) for code in primaries if code}
+    primary_counts = Counter(_get_form(code) for code in primaries if code)
+    counts = Counter(_get_form(item.code) for phrases in cells for item in phrases if item.code)
+    # A room comes first only where the course's code is misread. Several courses in one cell
+    # come first equally seldom, but they have more numbers than a building has rooms in use.
+    numbers = Counter(
+        _get_form(code)
+        for code in {
+            item.text: item.code for phrases in cells for item in phrases if item.code
+        }.values()
+    )
+    course_forms = {
+        form
+        for form, count in primary_counts.items()
+        if 3 * count > counts[form] or numbers[form] > 3
+    }
 
     def assign_role(phrase: Phrase) -> Phrase:
         is_room = phrase.code and _get_form(phrase.code) not in course_forms

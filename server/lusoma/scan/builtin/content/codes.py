@@ -11,7 +11,7 @@ _NON_COURSE_PATTERN = re.compile(
 _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
     (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
-    (?P<separator>\ ?[-–_]\ ?|\ |)
+    (?P<separator>\ ?[-–_=]\ ?|\ |)
     (?P<number>\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}|\d\d)
     (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|-\d{3}(?![\d:.])|)
     (?![\d]|[:.]\d\d)""",

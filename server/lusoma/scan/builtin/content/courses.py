@@ -67,7 +67,9 @@ def _find_uncoded_starts(phrases: list[Phrase]) -> list[int]:
         index
         for index, phrase in enumerate(phrases)
         if phrase.role is Role.TEXT
-        and re.search(rf"(^|[/,;)]) ?{re.escape(phrase.text)}( [A-H]\d)? ?\(", phrase.line.text)
+        and re.search(
+            rf"(^|[/,;)]) ?{re.escape(phrase.text)}( [A-H]\d)? ?\(", clean_text(phrase.line.text)
+        )
     ]
     return batches or (annotated if annotated[:1] == [0] else [])
 

@@ -56,7 +56,8 @@ _LECTURER_PATTERN = re.compile(
 )
 _TRAILING_ROOM_PATTERN = re.compile(
     rf"(?<=\w)(?:[ ,/@–—-]+(?={_ROOM_WORD}\b[ .:#-]*(?i:no\W*)?\w*\d|{_ONLINE}$"
-    rf"|(?:[A-Z]\d?[- ]?)?\d{{3}}[A-Z]?$|(?:L?LT|LH|LR|CR)[- ]?\d)| ?[-–—,/@]+ ?(?=(?i:lab)\W?\d))"
+    rf"|(?:[A-Z]\d?[- ]?)?\d{{3}}[A-Z]?$|(?:L?LT|LH|LR|CR)[- ]?\d)"
+    r"| ?[-–—,/@]+ ?(?=(?i:lab)\W?\d)| [-–—@] (?=[A-Z]{1,4}\d))"
 )
 _ROOM_PATTERN = re.compile(
     rf".*\b(?:{_ROOM_WORD}\b|(?i:lab)\W?(?:[A-F]?\d|[A-H]\b)).*|{_ONLINE}"

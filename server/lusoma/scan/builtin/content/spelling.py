@@ -11,6 +11,7 @@ from rapidfuzz.distance import Levenshtein
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.courses import Course
+from lusoma.scan.builtin.content.titles import resembles_subject
 from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
 
 # Names this similar are one course when a code is doubtful; the second, even when it is not.
@@ -51,7 +52,7 @@ def unify_labels(courses: Sequence[Course]) -> list[Course]:
     spellings: dict[str, _Spelling] = defaultdict(_Spelling)
     for course in courses:
         spellings[course.label].confidences.append(course.confidence)
-        if course.name and course.name != course.label:
+        if course.name and course.name != course.label and resembles_subject(course.name):
             spellings[course.label].names.add(course.name)
     corrections: dict[str, str] = {}
     for label in sorted(

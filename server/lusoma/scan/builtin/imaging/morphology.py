@@ -39,3 +39,7 @@ def scale_image(image: Pixels, factor: float) -> Pixels:
 
 def convert_to_gray(color: Pixels) -> Pixels:
     return as_pixels(cv2.cvtColor(color, cv2.COLOR_RGB2GRAY))
+
+
+def transpose_image(image: Pixels) -> Pixels:
+    return as_pixels(cv2.transpose(image))

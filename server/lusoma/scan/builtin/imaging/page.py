@@ -6,12 +6,17 @@ import cv2
 import numpy as np
 
 from lusoma.scan.builtin.geometry import Box, Span
-from lusoma.scan.builtin.imaging.ink import binarize_ink, extract_ink
+from lusoma.scan.builtin.imaging.ink import binarize_ink
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
     apply_dilation,
     as_pixels,
     convert_to_gray,
+)
+from lusoma.scan.builtin.imaging.polarity import (
+    estimate_backgrounds,
+    estimate_polarity,
+    refine_polarity,
 )
 from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.segmentation import (
@@ -28,6 +33,7 @@ from lusoma.scan.builtin.imaging.separators import (
 )
 from lusoma.scan.builtin.imaging.straighten import estimate_homography, warp_image
 from lusoma.scan.builtin.imaging.survey import survey_text
+from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
 
 # The page is scaled until its typical glyph height, in pixels, is in this range.
 MIN_GLYPH_HEIGHT = 16
@@ -78,12 +84,14 @@ def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
 
 
 def segment_page(color: Pixels, glyph_height: float) -> Page:
-    ink = extract_ink(convert_to_gray(color), glyph_height)
+    gray = convert_to_gray(color)
+    backgrounds = estimate_backgrounds(gray, glyph_height)
+    ink = backgrounds.extract_ink(refine_polarity(backgrounds, estimate_polarity(backgrounds)))
     strokes = binarize_ink(ink, glyph_height)
     rules = find_rules(ink, strokes, glyph_height)
     rule_mask = rules.horizontal | rules.vertical
     glyphs = select_glyphs(ink, strokes, rule_mask, glyph_height)
-    separators = add_edges(rules, color, glyphs, glyph_height)
+    separators = add_edges(rules, gray, glyphs, glyph_height)
     boxes = find_line_boxes(glyphs, separators, glyph_height)
     if len(boxes) > MAX_LINE_COUNT:
         return Page(color, [], separators)
@@ -95,7 +103,9 @@ def segment_page(color: Pixels, glyph_height: float) -> Page:
 def _turn_upright(page: Page, recognizer: TextRecognizer) -> tuple[float, Page]:
     """Return `page` or its half turn, whichever is more legible, with that legibility."""
     sample = _sample_lines(page.lines)
-    upright = recognizer.measure_legibility(sample, quarter_turns=0)
+    upright = recognizer.measure_legibility(sample[1::3], quarter_turns=0)
+    if upright < RELIABLE_CONFIDENCE:
+        upright = recognizer.measure_legibility(sample, quarter_turns=0)
     if upright < UPRIGHT_CONFIDENCE:
         inverted = recognizer.measure_legibility(sample, quarter_turns=2)
         if inverted > upright:

@@ -12,6 +12,7 @@ from tesserocr import PSM, RIL, PyTessBaseAPI, iterate_level
 
 from lusoma.scan.builtin.geometry import Span
 from lusoma.scan.builtin.imaging.morphology import Pixels, as_pixels, scale_image
+from lusoma.scan.builtin.imaging.repeats import find_originals
 from lusoma.scan.builtin.imaging.segmentation import LineImage
 from lusoma.scan.builtin.imaging.typeface import measure_stroke_width, restore_capitals
 from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE, TextLine, Word, compute_confidence
@@ -60,7 +61,14 @@ class TextRecognizer:
 
     def read_lines(self, images: Sequence[LineImage]) -> list[TextLine]:
         """Return one line for each of `images`; an unreadable one has no words."""
-        return list(self._executor.map(self._read_line, images))
+        originals = find_originals(images)
+        readings = {
+            index: self._executor.submit(self._read_line, images[index]) for index in set(originals)
+        }
+        return [
+            readings[index].result().move_to(image.box)
+            for index, image in zip(originals, images, strict=True)
+        ]
 
     def read_times(self, images: Sequence[LineImage]) -> list[tuple[str, ...]]:
         """Return further readings of each of `images`, limited to the characters of times."""
@@ -163,10 +171,10 @@ def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
     """Return `ink` as sharpened black text on white, with a border and without an underline."""
     values = ink.astype(np.float32)
     values += step.sharpening * (values - cv2.GaussianBlur(values, (0, 0), step.line_height / 9))
-    background, foreground = np.percentile(values, (35, 98))
-    background = max(background, 0)
+    levels = np.sort(values, axis=None)
+    background, foreground = max(levels[len(levels) // 3], 0), levels[-len(levels) // 50]
     darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
     lower_rows = darkness[-len(darkness) // 4 :]
-    lower_rows[np.percentile(lower_rows, 12, axis=1) > 0.4] = 0
+    lower_rows[(lower_rows > 0.4).mean(axis=1) > 0.88] = 0
     border = ((VERTICAL_BORDER, VERTICAL_BORDER), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
     return np.pad(as_pixels(255 - 255 * darkness), border, constant_values=255)

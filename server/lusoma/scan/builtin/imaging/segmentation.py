@@ -13,6 +13,7 @@ from lusoma.scan.builtin.geometry import (
     find_runs,
 )
 from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.ink import estimate_text_contrast
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
     apply_closing,
@@ -49,7 +50,7 @@ def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height:
     widths, heights, areas = components.widths, components.heights, components.areas
     contrasts = components.compute_means(ink)
     is_letter_sized = np.minimum(widths, heights) > 0.5 * glyph_height
-    usual_contrast = np.median(contrasts[is_letter_sized]) if is_letter_sized.any() else 0
+    usual_contrast = estimate_text_contrast(contrasts[is_letter_sized])
     is_thin = np.minimum(widths, heights) < 0.3 * glyph_height
     is_faint = contrasts < usual_contrast * np.where(is_thin, MIN_THIN_CONTRAST, MIN_CONTRAST)
     touches_rule = components.compute_means(apply_dilation(rule_mask, 3, 3)) > 0

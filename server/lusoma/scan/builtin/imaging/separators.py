@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from lusoma.scan.builtin.geometry import Box, Span
+from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
@@ -14,6 +14,7 @@ from lusoma.scan.builtin.imaging.morphology import (
     apply_dilation,
     apply_opening,
     as_pixels,
+    transpose_image,
 )
 
 # Longer than the strokes of a heading's glyphs.
@@ -63,13 +64,15 @@ def find_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Separators:
     return Separators(horizontal, components.draw_mask(is_joined | (is_long & ~is_word)))
 
 
-def add_edges(rules: Separators, color: Pixels, glyphs: Pixels, glyph_height: float) -> Separators:
-    """Extend `rules` by the faint rules and fill edges of `color` that lie outside `glyphs`."""
+def add_edges(rules: Separators, gray: Pixels, glyphs: Pixels, glyph_height: float) -> Separators:
+    """Extend `rules` by the faint rules and fill edges of `gray` that lie outside `glyphs`."""
     margin = 2 * GLYPH_MARGIN * glyph_height
     text = apply_dilation(apply_closing(glyphs, glyph_height, 1), margin, margin)
     thickness = SEPARATOR_THICKNESS * glyph_height
-    horizontal = _find_horizontal_edges(color, text, glyph_height)
-    vertical = _transpose(_find_horizontal_edges(_transpose(color), _transpose(text), glyph_height))
+    horizontal = _find_horizontal_edges(gray, text, glyph_height)
+    vertical = transpose_image(
+        _find_horizontal_edges(transpose_image(gray), transpose_image(text), glyph_height)
+    )
     return Separators(
         apply_dilation(rules.horizontal | horizontal, 1, thickness),
         apply_dilation(rules.vertical | vertical, thickness, 1),
@@ -77,11 +80,12 @@ def add_edges(rules: Separators, color: Pixels, glyphs: Pixels, glyph_height: fl
 
 
 def remove_underlines(separators: Separators, lines: list[Box], glyph_height: float) -> Separators:
-    """Erase each horizontal separator that runs under one of `lines` and ends where it ends."""
+    """Erase the underlines and highlights of `lines`, which end where their line ends."""
     horizontal = separators.horizontal.copy()
     for line in lines:
-        below = Span(line.y.center, line.y.high + round(0.7 * glyph_height))
-        region = horizontal[Box(line.x.expand(glyph_height), below).slices]
+        region = horizontal[
+            Box(line.x.expand(glyph_height), line.y.expand(0.7 * glyph_height)).slices
+        ]
         region[(region[:, 0] | region[:, -1]) == 0] = 0
     return Separators(horizontal, separators.vertical)
 
@@ -108,15 +112,10 @@ def _discard_word_runs(runs: Pixels, strokes: Pixels, glyph_height: float) -> Pi
     return components.draw_mask(is_rule)
 
 
-def _transpose(image: Pixels) -> Pixels:
-    return as_pixels(cv2.transpose(image))
-
-
-def _find_horizontal_edges(color: Pixels, text: Pixels, glyph_height: float) -> Pixels:
+def _find_horizontal_edges(gray: Pixels, text: Pixels, glyph_height: float) -> Pixels:
     # Averaging along the edge suppresses noise and keeps the edge's contrast.
-    averaged = cv2.blur(color, (int(glyph_height) | 1, 1))
-    gradient = cv2.morphologyEx(averaged, cv2.MORPH_GRADIENT, np.ones((3, 1), np.uint8))
-    contrast = as_pixels(cv2.cvtColor(gradient, cv2.COLOR_RGB2GRAY))
+    averaged = cv2.blur(gray, (int(glyph_height) | 1, 1))
+    contrast = as_pixels(cv2.morphologyEx(averaged, cv2.MORPH_GRADIENT, np.ones((3, 1), np.uint8)))
     # The edge of a shadow is gradual, so removing wide gradients leaves the printed edges.
     contrast -= apply_opening(contrast, 1, glyph_height)
     is_edge = (contrast >= MIN_EDGE_CONTRAST + estimate_noise(contrast) // 2) & (text == 0)

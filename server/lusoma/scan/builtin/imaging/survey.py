@@ -6,11 +6,19 @@ import cv2
 import numpy as np
 
 from lusoma.scan.builtin.imaging.components import find_components
-from lusoma.scan.builtin.imaging.ink import binarize_ink, extract_ink
+from lusoma.scan.builtin.imaging.ink import (
+    binarize_ink,
+    estimate_noise,
+    estimate_text_contrast,
+)
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
     apply_dilation,
     scale_image,
+)
+from lusoma.scan.builtin.imaging.polarity import (
+    estimate_backgrounds,
+    estimate_polarity,
 )
 
 # Longer side, in pixels, of the copy in which glyphs are measured, and their assumed height in it.
@@ -21,6 +29,8 @@ MIN_GLYPH_PIXELS = 4
 # have more than the second.
 MIN_GLYPH_COUNT = 15
 MAX_GLYPH_COUNT = 15_000
+# In gray levels. No print is legible through more noise than this.
+MAX_NOISE = 90
 
 
 @dataclass(frozen=True)
@@ -36,8 +46,13 @@ def survey_text(gray: Pixels) -> TextSurvey | None:
     """Return None when `gray` shows nothing that resembles text."""
     scale = min(1.0, SURVEY_SIZE / max(gray.shape))
     reduced = scale_image(gray, scale)
-    strokes = binarize_ink(extract_ink(reduced, ASSUMED_GLYPH_HEIGHT), ASSUMED_GLYPH_HEIGHT)
-    components = find_components(strokes)
+    if min(reduced.shape) < ASSUMED_GLYPH_HEIGHT:
+        return None
+    backgrounds = estimate_backgrounds(reduced, ASSUMED_GLYPH_HEIGHT)
+    ink = backgrounds.extract_ink(estimate_polarity(backgrounds))
+    if estimate_noise(ink) > MAX_NOISE:
+        return None
+    components = find_components(binarize_ink(ink, ASSUMED_GLYPH_HEIGHT))
     widths, heights = components.widths, components.heights
     longer, shorter = np.maximum(widths, heights), np.minimum(widths, heights)
     is_glyph = (
@@ -46,6 +61,8 @@ def survey_text(gray: Pixels) -> TextSurvey | None:
         & (longer < 8 * shorter)
         & (components.areas > widths * heights / 5)
     )
+    contrasts = components.compute_means(ink)
+    is_glyph &= contrasts > estimate_text_contrast(contrasts[is_glyph]) / 2
     if not MIN_GLYPH_COUNT <= is_glyph.sum() <= MAX_GLYPH_COUNT:
         return None
     widths, heights = widths[is_glyph], heights[is_glyph]

@@ -31,7 +31,9 @@ def restore_capitals(text: str, ink: Pixels) -> str:
     strokes = ink > ink.max() * 0.6
     glyph_count = len(find_runs(strokes.any(axis=0)))
     deduplicated = (
-        re.sub(r"(?<=C)c|(?<=O)o|(?<=S)s", "", text) if len(text) > glyph_count > 1 else text
+        re.sub(r"(?<=C)c|(?<=O)o|(?<=S)s", "", text)
+        if len(text) > max(glyph_count, 1.3 * ink.shape[1] / len(ink))
+        else text
     )
     tops = [
         part.any(axis=1).argmax() for part in np.array_split(strokes, len(deduplicated), axis=1)

@@ -8,14 +8,11 @@ import numpy as np
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span
+from lusoma.scan.builtin.layout.blocks import differ_in_fill
 from lusoma.scan.builtin.layout.clock_times import extract_time_range
 from lusoma.scan.builtin.layout.sheet import MIN_SIDE_COVERAGE, Cell, Sheet
 from lusoma.scan.builtin.layout.time_axis import TimeAxis
 from lusoma.scan.builtin.text import enclose_lines
-
-# A coloured block differs from the table by this much in hue or in brightness, in RGB levels.
-MIN_BLOCK_TINT = 14
-MIN_BLOCK_CONTRAST = 110
 
 
 def split_cell(cell: Cell, cuts: Sequence[int], direction: Direction) -> list[Cell]:
@@ -85,7 +82,7 @@ def split_at_slots(
             for part in split_cell(cell, fill_changes, direction)
             for result in split_at_slots(sheet, part, axis, direction, table)
         ]
-    if _differ_in_fill(sheet, cell.box, table):
+    if differ_in_fill(sheet, cell.box, table):
         return [cell]
     if len(parts) == 1 and _is_centered_in_part(parts[0], span, direction, sheet.line_height):
         return parts
@@ -142,10 +139,5 @@ def _find_fill_changes(
     return [
         position
         for position, neighbours in zip(boundaries, pairwise(parts), strict=True)
-        if _differ_in_fill(sheet, *neighbours)
+        if differ_in_fill(sheet, *neighbours)
     ]
-
-
-def _differ_in_fill(sheet: Sheet, first: Box, second: Box) -> bool:
-    difference = sheet.measure_fill(first) - sheet.measure_fill(second)
-    return bool(np.ptp(difference) > MIN_BLOCK_TINT or abs(difference.mean()) > MIN_BLOCK_CONTRAST)

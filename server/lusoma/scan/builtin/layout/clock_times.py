@@ -1,6 +1,7 @@
 """Parses printed times. A resolved time is a count of minutes after midnight."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -21,7 +22,8 @@ _TIME = (
 )
 _TIME_PATTERN = re.compile(rf"(?<![\d/]){_TIME}", re.IGNORECASE)
 _RANGE_PATTERN = re.compile(
-    rf"(?<![\w/.])(?P<start>{_TIME}) ?(?P<separator>[-–—~]+|to|) ?(?P<end>{_TIME})(?![-/]\d)",
+    r"(?<![\w.])(?<!\d:)(?<!\d/(?!\d+:))"
+    rf"(?P<start>{_TIME}) ?(?P<separator>[-–—~]+|to|) ?(?P<end>{_TIME})(?![-/]\d+(?![\d:]))",
     re.IGNORECASE,
 )
 # Letters that Tesseract returns for digits, where the context shows that they are a time.
@@ -75,8 +77,8 @@ def remove_times(text: str) -> str:
     return _TIME_PATTERN.sub(" ", repair_digits(text))
 
 
-def extract_time_range(text: str) -> tuple[TimeRange | None, str]:
-    """Return the range that the running `text` states explicitly, and `text` without it."""
+def find_time_ranges(text: str) -> Iterator[tuple[TimeRange, int, int]]:
+    """Yield each range that the running `text` states explicitly, with its start and end index."""
     repaired = repair_digits(text)
     position = 0
     while match := _RANGE_PATTERN.search(repaired, position):
@@ -86,9 +88,17 @@ def extract_time_range(text: str) -> tuple[TimeRange | None, str]:
         before, after = text[: match.start()], text[match.end() :]
         explicit_count = sum(time.is_explicit for time in ends)
         is_bracketed = before.endswith("(") and after.lstrip().startswith(")")
-        is_range = explicit_count == 2 or (match["separator"] and (explicit_count or is_bracketed))
-        if is_range and (time_range := resolve_range(*ends)):
-            return time_range, f"{before.rstrip('([ ')} {after.lstrip(')] ')}".strip()
+        is_military = re.fullmatch(r"\d\d[0-5][05]\W+\d\d[0-5][05] ?", match[0])
+        is_marked = match["separator"] and (explicit_count or is_bracketed or is_military)
+        if (explicit_count == 2 or is_marked) and (time_range := resolve_range(*ends)):
+            position = match.end()
+            yield time_range, match.start(), match.end()
+
+
+def extract_time_range(text: str) -> tuple[TimeRange | None, str]:
+    """Return the first range in the running `text`, and `text` without it."""
+    for time_range, start, end in find_time_ranges(text):
+        return time_range, f"{text[:start].rstrip('([ ')} {text[end:].lstrip(')] ')}".strip()
     return None, text
 
 

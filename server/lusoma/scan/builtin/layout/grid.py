@@ -3,8 +3,10 @@
 from collections.abc import Iterator
 from itertools import pairwise
 
+from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
 from lusoma.scan.builtin.layout.bands import find_bands
+from lusoma.scan.builtin.layout.blocks import extend_blocks
 from lusoma.scan.builtin.layout.cell_splitting import (
     list_inner_boundaries,
     select_ruled,
@@ -12,13 +14,18 @@ from lusoma.scan.builtin.layout.cell_splitting import (
     split_at_slots,
     split_cell,
 )
-from lusoma.scan.builtin.layout.clock_times import NOON, TimeRange, extract_time_range
+from lusoma.scan.builtin.layout.clock_times import (
+    MINUTES_PER_HOUR,
+    NOON,
+    TimeRange,
+    extract_time_range,
+)
 from lusoma.scan.builtin.layout.day_axis import DayAxis, find_day_axes
 from lusoma.scan.builtin.layout.placement import Placement
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_axis import TimeAxis, build_time_axis
-from lusoma.scan.builtin.layout.time_labels import find_label_runs
-from lusoma.scan.builtin.text import enclose_lines
+from lusoma.scan.builtin.layout.time_labels import find_label_runs, resembles_time
+from lusoma.scan.builtin.text import enclose_lines, sort_lines
 
 # A cell of single letters over this many days spells a word such as LUNCH.
 MIN_BANNER_DAY_COUNT = 3
@@ -43,9 +50,12 @@ class _Grid:
         self._day_axis = day_axis
         self._day_direction = day_axis.direction
         self._time_direction = day_axis.direction.perpendicular
+        self._are_days_headings = _are_days_headings(sheet, day_axis)
         self._time_axes = self._find_time_axes(extent)
         if self._time_axes:
-            extent = Span(extent.low, max(axis.extent.high for axis in self._time_axes))
+            extent = Span(
+                extent.low, min(extent.high, max(axis.extent.high for axis in self._time_axes))
+            )
         self._day_bands = self._find_day_bands(extent)
         self._box = Box(extent, extent).replace_span(
             self._day_direction, enclose_spans(self._day_bands)
@@ -55,7 +65,7 @@ class _Grid:
         if len(self._day_bands) == 1 and not self._time_axes:
             return
         headers = [self._day_axis.box, *(axis.box for axis in self._time_axes)]
-        if self._are_days_headings():
+        if self._are_days_headings:
             headers[:1] = [label.box for label in self._day_axis.labels]
         lines = [
             line
@@ -63,7 +73,8 @@ class _Grid:
             if self._box.contains_center(line.box)
             and not any(header.contains_center(line.box) for header in headers)
         ]
-        for region in self._sheet.group_cells(lines):
+        cells = self._sheet.group_cells(lines)
+        for region in extend_blocks(self._sheet, cells, self._time_direction, self._box):
             for weekday, cell in self._split_by_day(region):
                 for time, part in self._split_by_time(cell):
                     yield Placement(weekday, time, part)
@@ -83,11 +94,14 @@ class _Grid:
                 continue
             header = enclose_boxes(label.box for label in labels).get_span(self._day_direction)
             is_beside_day = any(header.is_aligned_with(span) for span in day_spans)
-            if header.center > days.high or is_beside_day:
+            if not self._are_days_headings and (header.center > days.high or is_beside_day):
                 continue
             body = enclose_spans((header, days))
             if axis := build_time_axis(self._sheet, labels, self._time_direction, body):
                 axes.append(axis)
+        axes.sort(key=lambda axis: self._get_position(axis.box))
+        if self._are_days_headings:
+            return axes
         leading = [axis for axis in axes if self._get_position(axis.box) < days.low]
         if not leading:
             return []
@@ -97,21 +111,14 @@ class _Grid:
             for axis in axes
             if axis not in leading and len(axis.slots) >= max(3, 0.7 * len(first.slots))
         ]
-        return [first, *sorted(repeated, key=lambda axis: self._get_position(axis.box))]
+        return [first, *repeated]
 
     def _get_position(self, box: Box) -> int:
         return box.get_span(self._day_direction).center
 
-    def _are_days_headings(self) -> bool:
-        """Return whether each day label has a row to itself, above the rows of its classes."""
-        return self._day_direction is Direction.VERTICAL and all(
-            sum(row.contains(line.box.y.center) for line in self._sheet.lines) == 1
-            for row in (self._sheet.find_enclosure(label.box).y for label in self._day_axis.labels)
-        )
-
     def _find_day_bands(self, extent: Span) -> list[Span]:
         boxes = [label.box for label in self._day_axis.labels]
-        if self._are_days_headings():
+        if self._are_days_headings:
             limits = [box.y.low for box in boxes] + [self._sheet.box.y.high]
             return [Span(*ends) for ends in pairwise(limits)]
         return find_bands(self._sheet, boxes, self._day_direction, extent)
@@ -137,7 +144,7 @@ class _Grid:
         """Return whether `region` is one class, printed once in the middle of several days."""
         direction = self._day_direction
         span, text = region.box.get_span(direction), enclose_lines(region.lines).get_span(direction)
-        is_centered = abs(text.center - span.center) < self._sheet.line_height
+        is_centered = abs(text.center - span.center) < self._sheet.line_height / 2
         is_one_block = text.length < span.length / (len(cuts) + 1) or len(region.lines) == 1
         ruled = select_ruled(self._sheet, cuts, direction, header=self._box, table=self._box)
         return is_centered and is_one_block and ruled == cuts and region.lines[0].is_reliable
@@ -152,15 +159,48 @@ class _Grid:
                 for part in split_at_printed_times(block, direction.perpendicular):
                     drawn = axis.get_time_range(part.box.get_span(direction)) if axis else None
                     if printed := extract_time_range(part.text)[0]:
-                        yield _resolve_half_day(printed, drawn), part
+                        yield _reconcile_times(printed, drawn), self._add_row_heading(part)
         elif axis:
             for part in split_at_slots(self._sheet, cell, axis, direction, self._box):
                 if time := axis.get_time_range(part.box.get_span(direction)):
                     yield time, part
 
+    def _add_row_heading(self, cell: Cell) -> Cell:
+        """Add the course to `cell` when the table has a row for each course and no time axis."""
+        if self._time_axes or find_codes(cell.text):
+            return cell
+        row = Box(Span(0, self._box.x.low), cell.box.y)
+        heading = [line for line in self._sheet.lines if row.contains_center(line.box)]
+        return Cell(cell.box, sort_lines(heading) + cell.lines)
 
-def _resolve_half_day(printed: TimeRange, drawn: TimeRange | None) -> TimeRange:
-    """Move `printed` to the evening when its cell is `drawn` there."""
-    if drawn and printed.end < NOON < drawn.start and printed.start + NOON < drawn.end:
+
+def _are_days_headings(sheet: Sheet, axis: DayAxis) -> bool:
+    """Return whether each day label heads the rows of its classes, alone or next to the times."""
+    if axis.direction is Direction.HORIZONTAL:
+        return False
+    rows = [sheet.find_enclosure(label.box).y for label in axis.labels]
+    return all(
+        sum(
+            row.contains(line.box.y.center) and not resembles_time(line.text)
+            for line in sheet.lines
+        )
+        == 1
+        for row in rows
+    )
+
+
+def _reconcile_times(printed: TimeRange, drawn: TimeRange | None) -> TimeRange:
+    """Correct a missing pm, or a misread last digit, in `printed` by where its cell is `drawn`."""
+    if drawn is None:
+        return printed
+    if (
+        printed.end < NOON < drawn.start
+        and abs(printed.start + NOON - drawn.start) < MINUTES_PER_HOUR
+    ):
         return TimeRange(printed.start + NOON, printed.end + NOON)
-    return printed
+    return TimeRange(
+        *(
+            position if time % 5 and time // 10 == position // 10 else time
+            for time, position in zip(printed, drawn, strict=True)
+        )
+    )

@@ -1,6 +1,5 @@
 """Places the rows of a list, in which each class prints its own time."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -15,10 +14,11 @@ from lusoma.scan.builtin.layout.clock_times import (
 )
 from lusoma.scan.builtin.layout.columns import Header, find_header
 from lusoma.scan.builtin.layout.day_axis import DayLabel, find_day_labels
-from lusoma.scan.builtin.layout.placement import ColumnKind, Placement
+from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, ColumnKind, Placement
+from lusoma.scan.builtin.layout.schedules import parse_schedule
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_labels import find_label_runs, is_time_line
-from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label, parse_weekday
+from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label
 from lusoma.scan.builtin.text import TextLine, join_lines, sort_lines
 
 
@@ -26,6 +26,7 @@ from lusoma.scan.builtin.text import TextLine, join_lines, sort_lines
 class _PrintedRange:
     time: TimeRange
     box: Box
+    text: str
 
 
 def place_list_rows(sheet: Sheet) -> list[Placement]:
@@ -37,28 +38,52 @@ def place_list_rows(sheet: Sheet) -> list[Placement]:
     body = [line for line in sheet.lines if not header or line.box.y.center > header.y.high]
     bands = find_bands(sheet, [item.box for item in ranges], Direction.VERTICAL, sheet.box.x)
     day_labels = find_day_labels(sheet)
+    headings = _find_day_headings(body, day_labels, ranges[0])
     placements = []
-    previous_columns: dict[ColumnKind, str] = {}
+    columns: dict[ColumnKind, str] = {}
     for printed, band in zip(ranges, bands, strict=True):
-        headings = [item.box.y.high for item in day_labels if item.box.y.high < printed.box.y.low]
-        is_first = printed is ranges[0] and header is None
-        lines = _select_row(body, Span(max([band.low, *headings]), band.high) if is_first else band)
-        columns = _read_columns(header, lines)
-        weekdays = _read_weekdays(lines, columns) or _inherit_weekday(sheet, day_labels, printed)
-        # A course that meets several times prints its code once beside all of its times.
-        ruled_row = _select_row(body, sheet.find_enclosure(printed.box).y)
-        if not {"code", "name"} & columns.keys() or len(lines) < len(ruled_row):
-            shared = _read_columns(header, ruled_row)
-            if len(find_codes(shared.get("code") or shared.get("name", ""))) == 1:
-                columns = shared | {kind: columns[kind] for kind in columns if kind == "room"}
-            elif not {"code", "name"} & columns.keys() and "room" in columns:
-                columns = previous_columns | columns
-        previous_columns = columns
+        lines = _select_row(body, _clip_band(band, printed, headings))
+        ruled_lines = _select_row(body, sheet.find_enclosure(printed.box).y)
+        own_columns = _read_columns(header, lines)
+        columns = _complete_columns(own_columns, _read_columns(header, ruled_lines), columns)
+        schedule = parse_schedule(own_columns.get("time", "")) or parse_schedule(printed.text)
+        meetings = schedule or [
+            (weekday, printed.time)
+            for weekday in _read_weekdays(lines, own_columns)
+            or _inherit_weekday(sheet, day_labels, printed)
+        ]
         content = [line for line in lines if not (is_time_line(line) or parse_day_label(line.text))]
         cells = sorted(sheet.group_cells(content), key=lambda cell: cell.box.x.low)
         row = Cell(Box(sheet.box.x, band), [line for cell in cells for line in cell.lines])
-        placements += [Placement(weekday, printed.time, row, columns) for weekday in weekdays]
+        placements += [Placement(weekday, time, row, columns) for weekday, time in meetings]
     return placements
+
+
+def _find_day_headings(
+    lines: list[TextLine], labels: list[DayLabel], first: _PrintedRange
+) -> list[Span]:
+    """Return the rows of the day labels if they head sections, rather than stand in a column."""
+    rows = [label.box.y for label in labels if len(_select_row(lines, label.box.y)) == 1]
+    starts_with_heading = any(row.high <= first.box.y.low for row in rows)
+    is_each_day_once = len(rows) <= len({label.weekday for label in labels})
+    return rows if starts_with_heading and is_each_day_once else []
+
+
+def _clip_band(band: Span, printed: _PrintedRange, headings: list[Span]) -> Span:
+    center = printed.box.y.center
+    return Span(
+        max([band.low, *(row.high for row in headings if row.center < center)]),
+        min([band.high, *(row.low for row in headings if row.center > center)]),
+    )
+
+
+def _complete_columns(
+    own: dict[ColumnKind, str], ruled_row: dict[ColumnKind, str], previous: dict[ColumnKind, str]
+) -> dict[ColumnKind, str]:
+    """Add the course that is printed once for several meetings: beside them, or on the first."""
+    if len(find_codes(ruled_row.get("code") or ruled_row.get("name", ""))) == 1:
+        return ruled_row | {kind: text for kind, text in own.items() if kind == "room"}
+    return own if COURSE_COLUMNS & own.keys() else previous | own
 
 
 def _find_ranges(sheet: Sheet) -> list[_PrintedRange]:
@@ -67,10 +92,10 @@ def _find_ranges(sheet: Sheet) -> list[_PrintedRange]:
     for label in max(find_label_runs(sheet, Direction.VERTICAL), key=len, default=[]):
         parsed = (times for text in label.readings if len(times := parse_times(text)) > 1)
         if time := next(filter(None, (resolve_range(*times[:2]) for times in parsed)), None):
-            candidates.append(_PrintedRange(time, label.box))
+            candidates.append(_PrintedRange(time, label.box, label.readings[0]))
     for line in sheet.lines:
         if time := extract_time_range(line.text)[0]:
-            candidates.append(_PrintedRange(time, line.box))
+            candidates.append(_PrintedRange(time, line.box, line.text))
     ranges: list[_PrintedRange] = []
     for candidate in candidates:
         if not any(candidate.box.y.is_aligned_with(other.box.y) for other in ranges):
@@ -88,21 +113,14 @@ def _read_columns(header: Header | None, lines: list[TextLine]) -> dict[ColumnKi
 
 
 def _read_weekdays(lines: list[TextLine], columns: dict[ColumnKind, str]) -> list[int]:
-    """Return the days that a row states: in its day column, alone, or next to its time."""
+    """Return the days that a row states in its day column, or on a line of their own."""
     day_text = columns.get("day", "")
-    if weekdays := parse_day_label(day_text) or parse_day_initials(day_text):
-        return weekdays
-    for line in lines:
-        time, remainder = extract_time_range(line.text)
-        weekdays = parse_day_label(remainder)
-        if time and not weekdays:
-            words = re.findall(r"[A-Za-z]{3,}", remainder)
-            weekdays = parse_day_initials(remainder) or list(
-                filter(None, map(parse_weekday, words))
-            )
-        if weekdays:
-            return weekdays
-    return []
+    day_lines = [line for line in lines if line.text == day_text]
+    readings = [day_text, *(text for line in day_lines for text in line.alternatives)]
+    options = [parse_day_label(text) or parse_day_initials(text) for text in readings]
+    options += [parse_day_label(line.text) for line in lines]
+    options += [days for line in lines if len(days := parse_day_initials(line.text)) > 1]
+    return next(filter(None, options), [])
 
 
 def _inherit_weekday(sheet: Sheet, labels: list[DayLabel], printed: _PrintedRange) -> list[int]:

@@ -7,6 +7,7 @@ from lusoma.scan.builtin.layout.clock_times import TimeRange
 from lusoma.scan.builtin.layout.sheet import Cell
 
 ColumnKind = Literal["code", "name", "lecturer", "room", "day", "time", "other"]
+COURSE_COLUMNS = frozenset[ColumnKind](("code", "name"))
 
 
 @dataclass(frozen=True)

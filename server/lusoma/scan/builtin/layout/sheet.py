@@ -1,7 +1,8 @@
 """A recognised page, and the cells that its separators form."""
 
+from bisect import bisect_left
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cached_property
 from statistics import median
 
@@ -9,14 +10,16 @@ import numpy as np
 from numpy.typing import NDArray
 
 from lusoma.scan.builtin.geometry import Box, Direction, Span, group_connected
-from lusoma.scan.builtin.imaging.morphology import Pixels
+from lusoma.scan.builtin.imaging.morphology import Pixels, transpose_image
 from lusoma.scan.builtin.imaging.separators import Separators
 from lusoma.scan.builtin.text import TextLine, enclose_lines, sort_lines
 
 # The share of a cell's side that a separator covers, which tolerates breaks in a faint rule.
 MIN_SIDE_COVERAGE = 0.55
-# Colour is sampled on a grid of about this many points a side.
-FILL_SAMPLE_COUNT = 24
+# Colours and separators are sampled at about this many points along a side.
+SAMPLE_COUNT = 24
+# Colours whose channels sum to within this step count as one fill.
+FILL_LEVEL_STEP = 48
 
 
 @dataclass(frozen=True)
@@ -34,6 +37,8 @@ class Sheet:
     lines: list[TextLine]
     separators: Separators
     color: Pixels
+    # The positions of separators across a span. The cells of one row or column share them.
+    _sides: dict[tuple[Direction, Span], list[int]] = field(default_factory=dict, init=False)
 
     @property
     def box(self) -> Box:
@@ -49,18 +54,24 @@ class Sheet:
         """The enclosing cell of each line, by the line's box."""
         return {line.box: self.find_enclosure(line.box) for line in self.lines}
 
+    @cached_property
+    def _transposed_horizontal(self) -> Pixels:
+        return transpose_image(self.separators.horizontal)
+
     def measure_coverage(self, direction: Direction, across: Span) -> NDArray[np.float64]:
         """Return the share of `across` that a separator covers, by position along `direction`."""
         is_horizontal = direction is Direction.HORIZONTAL
-        mask = self.separators.vertical if is_horizontal else self.separators.horizontal.T
-        samples = mask[across.low : across.high : max(1, across.length // 40)]
-        return np.asarray(samples.sum(axis=0) / max(len(samples), 1), np.float64)
+        mask = self.separators.vertical if is_horizontal else self._transposed_horizontal
+        samples = mask[across.low : across.high : max(1, across.length // SAMPLE_COUNT)]
+        return np.asarray(samples.sum(axis=0, dtype=np.uint8) / max(len(samples), 1), np.float64)
 
     def measure_fill(self, box: Box) -> NDArray[np.float64]:
-        """Return the median RGB colour of `box`."""
-        y_step, x_step = (1 + span.length // FILL_SAMPLE_COUNT for span in (box.y, box.x))
-        samples = self.color[box.slices][::y_step, ::x_step]
-        return np.asarray(np.median(samples, axis=(0, 1)), np.float64)
+        """Return the most common RGB colour of `box`."""
+        y_step, x_step = (1 + span.length // SAMPLE_COUNT for span in (box.y, box.x))
+        samples = self.color[box.slices][::y_step, ::x_step].reshape(-1, 3)
+        levels = samples.sum(axis=1) // FILL_LEVEL_STEP
+        usual = samples[levels == np.bincount(levels.astype(int), minlength=1).argmax()]
+        return np.asarray(usual.sum(axis=0) / max(len(usual), 1), np.float64)
 
     def find_enclosure(self, box: Box) -> Box:
         """Grow `box` on each side to the nearest separator, or to the edge of the page."""
@@ -73,22 +84,27 @@ class Sheet:
     def group_cells(self, lines: Sequence[TextLine]) -> list[Cell]:
         """Group `lines` that no separator divides. A merged cell is one group."""
 
-        def share_cell(first: TextLine, second: TextLine) -> bool:
-            return all(
-                self.cell_boxes[outer.box].contains_center(inner.box)
-                for outer, inner in ((first, second), (second, first))
+        members: dict[Box, list[TextLine]] = {}
+        for line in lines:
+            members.setdefault(self.cell_boxes[line.box], []).append(line)
+
+        def share_cell(first: Cell, second: Cell) -> bool:
+            return first.box.contains_center(second.lines[0].box) and second.box.contains_center(
+                first.lines[0].box
             )
 
-        return [
-            Cell(self.find_enclosure(enclose_lines(group)), sort_lines(group))
-            for group in group_connected(lines, share_cell)
-        ]
+        cells = []
+        for parts in group_connected([Cell(*item) for item in members.items()], share_cell):
+            group = sort_lines(line for part in parts for line in part.lines)
+            box = parts[0].box if len(parts) == 1 else self.find_enclosure(enclose_lines(group))
+            cells.append(Cell(box, group))
+        return cells
 
     def _grow(self, span: Span, direction: Direction, across: Span) -> Span:
-        coverage = self.measure_coverage(direction, across)
-        positions = np.flatnonzero(coverage >= MIN_SIDE_COVERAGE)
+        if (direction, across) not in self._sides:
+            is_side = self.measure_coverage(direction, across) >= MIN_SIDE_COVERAGE
+            self._sides[direction, across] = [-1, *np.flatnonzero(is_side).tolist(), len(is_side)]
+        sides = self._sides[direction, across]
         inner = span.expand(-min(span.length, self.line_height) / 3)
-        return Span(
-            int(positions[positions < inner.low].max(initial=-1)) + 1,
-            int(positions[positions >= inner.high].min(initial=len(coverage))),
-        )
+        high_index = min(bisect_left(sides, inner.high), len(sides) - 1)
+        return Span(sides[bisect_left(sides, inner.low) - 1] + 1, sides[high_index])

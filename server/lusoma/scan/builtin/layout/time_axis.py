@@ -5,6 +5,9 @@ from dataclasses import dataclass
 from itertools import pairwise
 from statistics import median, median_low
 
+import numpy as np
+from numpy.typing import NDArray
+
 from lusoma.scan.builtin.geometry import (
     Box,
     Direction,
@@ -13,7 +16,7 @@ from lusoma.scan.builtin.geometry import (
     enclose_spans,
     find_runs,
 )
-from lusoma.scan.builtin.layout.bands import MIN_BODY_COVERAGE, find_bands
+from lusoma.scan.builtin.layout.bands import find_bands
 from lusoma.scan.builtin.layout.clock_times import MIDNIGHT, TimeRange
 from lusoma.scan.builtin.layout.sheet import Sheet
 from lusoma.scan.builtin.layout.time_labels import TimeLabel
@@ -23,6 +26,10 @@ from lusoma.scan.builtin.layout.time_sequence import fit_ranges, fit_starts
 # only starts, draw blocks to scale; a grid of ranges does not.
 RANGE_SNAP_SHARE = 0.35
 CALENDAR_SNAP_SHARE = 0.13
+# Blocks hide a part of a grid line, but their own edges cover less than this share.
+MIN_GRID_LINE_COVERAGE = 0.45
+# Half the thickness of a separator, in line heights.
+BORDER_SHARE = 0.25
 # An edge inside a slot is rounded to the first of these steps, in minutes, that is near enough.
 ROUNDING_STEPS = (30, 15, 10, 5)
 ROUNDING_TOLERANCE = 5
@@ -39,6 +46,8 @@ class TimeAxis:
     box: Box
     slots: list[Slot]
     snap_share: float
+    # The distance in pixels from the inside of a cell to the middle of its border.
+    border_width: float
 
     @property
     def extent(self) -> Span:
@@ -46,6 +55,7 @@ class TimeAxis:
 
     def get_time_range(self, span: Span) -> TimeRange | None:
         """Return the time that a cell covers when it extends over `span`."""
+        span = span.expand(self.border_width)
         covered = [
             slot
             for slot in self.slots
@@ -87,7 +97,11 @@ def build_time_axis(
         ticks = _find_ticks(sheet, spans, direction, body) or [band.low for band in bands]
         slots, snap_share = _connect_ticks(ticks, fit_starts(readings)), CALENDAR_SNAP_SHARE
     slots = [slot for slot in slots if slot.span.length > 0 and slot.time.duration > 0]
-    return TimeAxis(enclose_boxes(boxes), slots, snap_share) if slots else None
+    return (
+        TimeAxis(enclose_boxes(boxes), slots, snap_share, BORDER_SHARE * sheet.line_height)
+        if slots
+        else None
+    )
 
 
 def _fill_gaps(slots: list[Slot]) -> list[Slot]:
@@ -105,20 +119,36 @@ def _fill_gaps(slots: list[Slot]) -> list[Slot]:
 
 
 def _find_ticks(sheet: Sheet, labels: list[Span], direction: Direction, body: Span) -> list[int]:
-    """Return the position of the grid line at which each label's time begins, if most have one."""
+    """Return the position of the grid line at which each label's time begins."""
     if len(labels) < 2:
         return []
     pitch = median(second.center - first.center for first, second in pairwise(labels))
-    rules = find_runs(sheet.measure_coverage(direction, body) >= MIN_BODY_COVERAGE)
+    coverage = sheet.measure_coverage(direction, body)
+    rules = find_runs(coverage >= MIN_GRID_LINE_COVERAGE)
     offsets = {}
     for label in labels:
         window = Span(round(label.center - 0.8 * pitch), label.center + label.length // 2)
         if positions := [rule.center for rule in rules if window.contains(rule.center)]:
             offsets[label] = positions[-1] - label.center
     if 2 * len(offsets) < len(labels):
-        return []
+        return _align_ticks(labels, coverage, pitch)
     usual_offset = median_low(offsets.values())
-    return [label.center + offsets.get(label, usual_offset) for label in labels]
+    is_regular = np.ptp(np.diff([label.center for label in labels])) < sheet.line_height / 2
+    return [
+        label.center + (usual_offset if is_regular else offsets.get(label, usual_offset))
+        for label in labels
+    ]
+
+
+def _align_ticks(labels: list[Span], coverage: NDArray[np.float64], pitch: float) -> list[int]:
+    """Return `labels` shifted to where most edges of blocks lie, for a calendar without lines."""
+    centers = np.array([label.center for label in labels])
+    offsets = np.arange(-round(0.6 * pitch), labels[0].length // 2)
+    scores = coverage.take(centers + offsets[:, np.newaxis], mode="clip").sum(axis=1)
+    if not scores.any():
+        return []
+    offset = round(np.median(offsets[scores == scores.max()]))
+    return [label.center + offset for label in labels]
 
 
 def _connect_ticks(ticks: list[int], starts: list[int]) -> list[Slot]:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import median
 
@@ -82,7 +82,22 @@ def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]
         )
         labels = sorted(map(TimeLabel, groups), key=lambda item: item.box.get_span(direction).low)
         runs.append(labels if direction is Direction.HORIZONTAL else _pair_ends(sheet, labels))
-    return runs
+    return runs + _find_bare_hours(sheet, direction)
+
+
+def _find_bare_hours(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]:
+    """Return the runs such as "8 9 10 11 12 1". Period numbers start at 1 instead."""
+    across = direction.perpendicular
+    numbers = [line for line in sheet.lines if re.fullmatch(r"\d\d?", line.text)]
+    numbers.sort(key=lambda line: line.box.get_span(direction).low)
+    runs = group_connected(
+        numbers, lambda a, b: a.box.get_span(across).is_aligned_with(b.box.get_span(across))
+    )
+    return [
+        [TimeLabel([replace(line, alternatives=(f"{line.text}:00",))]) for line in run]
+        for run in runs
+        if re.match(r"(0?[6-9] )+10 11 12 \d", " ".join(line.text for line in run))
+    ]
 
 
 def _find_misread_lines(

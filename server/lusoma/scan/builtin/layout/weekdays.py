@@ -44,7 +44,8 @@ def parse_day_label(text: str) -> list[int]:
 
 def parse_day_initials(text: str) -> list[int]:
     """Return the weekdays of a run of initials such as "MWF" or "TTh"."""
-    letters = re.sub(r"[\s,/&.-]", "", text.lower())
+    # Tesseract reads the final F of "MWF" as an E.
+    letters = re.sub(r"[\s,/&.-]", "", text.replace("MWE", "MWF").lower())
     initials = _INITIAL_PATTERN.findall(letters)
     weekdays = [_INITIALS[initial] for initial in initials]
     return weekdays if "".join(initials) == letters and weekdays == sorted(set(weekdays)) else []
