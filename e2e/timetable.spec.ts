@@ -76,6 +76,61 @@ test('acceptance 9: a class added offline reaches a second device within 10 s', 
   await expect(findText(page, /pending/)).toBeHidden();
 });
 
+test('a cancellation and a fortnightly overnight shift made offline reach the server', async ({
+  page,
+  context,
+  createAccount,
+  openApp,
+  listServerRecords
+}) => {
+  const account = await createAccount(buildRecords({ classEntry: [buildClass()] }));
+  await openApp(account);
+  await context.setOffline(true);
+  await pressButton(page, /^CSC1100/);
+  await pressButton(page, 'Cancel on Mon 15 Mar');
+  await pressButton(page, 'Add class');
+  await selectOption(page, 'Work');
+  await fillFields(page, {
+    Title: 'Bar',
+    Starts: '18:00',
+    Ends: '01:00',
+    'Last date': '2027-04-30'
+  });
+  await pressButton(page, /^Repeats/);
+  await selectOption(page, 'Every two weeks');
+  await pressButton(page, 'Save');
+
+  await context.setOffline(false);
+
+  await expect
+    .poll(() => listServerRecords(account, 'personalEvent'))
+    .toMatchObject([{ end: '01:00', recurrence: 'biweekly', recurrenceEndDate: '2027-04-30' }]);
+  expect(await listServerRecords(account, 'classEntry')).toMatchObject([
+    { excludedDates: ['2027-03-15'] }
+  ]);
+});
+
+test('a break added offline reaches a second device', async ({
+  page,
+  context,
+  secondPage,
+  createAccount,
+  openApp
+}) => {
+  const account = await createAccount(buildRecords({ classEntry: [buildClass()] }));
+  await openApp(account);
+  await openApp(account, { page: secondPage });
+  await context.setOffline(true);
+  await openTab(page, 'Grades');
+  for (const name of ['Semesters', /^Year 2/, 'Add break']) await pressButton(page, name);
+  await fillFields(page, { 'Break name': 'Holiday' });
+  await pressButton(page, 'Save');
+
+  await context.setOffline(false);
+
+  await expect(findText(secondPage, 'Holiday (15 Mar): classes are off.')).toBeVisible();
+});
+
 test('a swipe over the grid changes the week without opening the editor', async ({
   page,
   createAccount,

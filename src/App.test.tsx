@@ -45,6 +45,16 @@ describe('with a class added offline', () => {
     expect(screen.getByText('Class: CSC1100')).toBeVisible();
   });
 
+  test("the server's confirmation does not make the screens compute again", async () => {
+    await openTab('Grades');
+    const transcriptSpy = jest.spyOn(transcript, 'buildTranscript');
+
+    await performAction(() => phone.isConnected.setValue(true));
+
+    expect(screen.queryByText(/pending/)).toBeNull();
+    expect(transcriptSpy).not.toHaveBeenCalled();
+  });
+
   test('the sheet says why the change was rejected', async () => {
     const deletion = buildWrite(
       'semester',

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Edit, Records } from '../domain/records';
 import type { Change, PendingWrite, PullResponse, WriteResult } from '../lib/api/types';
 import { clamp } from '../lib/math';
@@ -130,7 +131,9 @@ export class Replica {
       const previous = this.state.getValue();
       const next = { ...previous, ...(await persistUpdate(previous)) };
       if (next.cache !== previous.cache || next.queue !== previous.queue) {
-        this.records.setValue(getVisibleRecords(next));
+        // The push and the pull after a save both return what the screens already show.
+        const records = getVisibleRecords(next);
+        if (!isDeepEqual(records, this.records.getValue())) this.records.setValue(records);
       }
       this.state.setValue(next);
     });

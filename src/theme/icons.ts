@@ -5,7 +5,6 @@ import bell from 'lucide-react-native/icons/bell';
 import bellOff from 'lucide-react-native/icons/bell-off';
 import bellRing from 'lucide-react-native/icons/bell-ring';
 import braces from 'lucide-react-native/icons/braces';
-import briefcase from 'lucide-react-native/icons/briefcase';
 import calendar from 'lucide-react-native/icons/calendar';
 import calendarCheck from 'lucide-react-native/icons/calendar-check';
 import calendarDays from 'lucide-react-native/icons/calendar-days';
@@ -66,7 +65,6 @@ export const icons = {
   bellOff,
   bellRing,
   braces,
-  briefcase,
   calendar,
   calendarCheck,
   calendarDays,

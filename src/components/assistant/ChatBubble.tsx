@@ -23,7 +23,11 @@ export function ChatBubble({ author, text, children }: Props) {
         ]}
       >
         {children ?? (
-          <Typography selectable color={isUser ? colors.onAccentFill : colors.foreground}>
+          <Typography
+            testID={`${author}-message`}
+            selectable
+            color={isUser ? colors.onAccentFill : colors.foreground}
+          >
             {text}
           </Typography>
         )}

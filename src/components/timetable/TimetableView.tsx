@@ -35,6 +35,12 @@ export function TimetableView({ focus }: Props) {
     setChosenDate(focus.date);
   }
 
+  const [lastToday, setLastToday] = useState(today);
+  if (today !== lastToday) {
+    setLastToday(today);
+    setChosenDate(null);
+  }
+
   const initialDate = useMemo(() => getInitialTimetableDate(records, today), [records, today]);
   const date = chosenDate ?? initialDate;
   const week = getWeekRange(date, profile.weekStart);

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill
   },
-  flag: { position: 'absolute', top: -2, right: -8, padding: spacing.xxs, borderRadius: radii.pill }
+  flag: { position: 'absolute', top: -4, right: -5, padding: spacing.xxs, borderRadius: radii.pill }
 });

@@ -15,7 +15,7 @@ type Props = PropsWithChildren<{
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
-  role?: 'button' | 'switch';
+  role?: 'button' | 'switch' | 'radio';
   isChecked?: boolean;
 }>;
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,7 @@ export function Sheet({ isOpen, onClose, title, isTitleHidden, children }: Props
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}
     >
       <View style={[styles.overlay, { paddingTop: insets.top }]}>

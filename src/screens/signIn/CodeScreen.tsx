@@ -13,6 +13,7 @@ import { TextButton } from '../../components/ui/TextButton';
 import { Typography } from '../../components/ui/Typography';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCountdown } from '../../hooks/useCountdown';
+import { ApiError } from '../../lib/api/errors';
 import { useServices } from '../../store/ServicesContext';
 import { useSessionManager } from '../../store/SessionProvider';
 import type { ScreenProps } from '../types';
@@ -33,13 +34,20 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   async function handleChange(digits: string) {
     setCode(digits);
     if (digits.length < CODE_LENGTH) return;
-    const isSignedIn = await runAction(() => sessionManager.signIn(email, digits));
-    if (!isSignedIn) setCode('');
+    await runAction(() =>
+      sessionManager.signIn(email, digits).catch((failure: unknown) => {
+        // A code that the server never judged is kept for another try.
+        if (failure instanceof ApiError && failure.status === 400) setCode('');
+        throw failure;
+      })
+    );
   }
 
   async function resendCode() {
     if (await runAction(() => api.requestCode(email))) restartCountdown();
   }
+
+  const retryAction = { label: t('common.tryAgain'), onPress: () => handleChange(code) };
 
   return (
     <StackLayout>
@@ -55,7 +63,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
           />
         </Headline>
         <CodeInput value={code} hasError={error !== null && code === ''} onChange={handleChange} />
-        <Notice message={error} />
+        <Notice message={error} action={code.length === CODE_LENGTH ? retryAction : undefined} />
         <Column align='center' gap='xs'>
           {isBusy && <ActivityIndicator aria-label={t('signIn.code.checking')} />}
           {secondsLeft > 0 ? (

@@ -69,6 +69,18 @@ test('a wrong code is explained', async () => {
   expect(screen.getByText(/^That code isn't right/)).toBeVisible();
 });
 
+test('a code entered without a connection is kept for another try', async () => {
+  const { server, phone } = await openEmailScreen();
+  await requestCode();
+  phone.isConnected.setValue(false);
+  await fillFields({ '6-digit code': server.getCode(EMAIL) });
+  phone.isConnected.setValue(true);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Set up your studies')).toBeVisible();
+});
+
 test('a new code can be requested after the timer', async () => {
   const { phone } = await openEmailScreen();
   await requestCode();

@@ -14,8 +14,9 @@ import { listDates, toInstant } from '../../domain/dates';
 import { formatDate } from '../../domain/formatting';
 
 async function openTimetable(records) {
-  await launchApp(records);
+  const app = await launchApp(records);
   await openTab('Timetable');
+  return app;
 }
 
 test('a swipe moves to the next week', async () => {
@@ -24,6 +25,15 @@ test('a swipe moves to the next week', async () => {
   await dragGesture('swipe', -120);
 
   expect(screen.getByText('22 – 28 Mar')).toBeVisible();
+});
+
+test('a new day returns to the current week', async () => {
+  const { phone } = await openTimetable();
+  await pressButton('Next week');
+
+  await resumeApp(phone, toInstant('2027-03-16', '07:00'));
+
+  expect(screen.getByText('15 – 21 Mar')).toBeVisible();
 });
 
 test('with a Sunday week start, each class stays under its own day', async () => {
