@@ -1,11 +1,13 @@
+from pathlib import Path
+
 from lusoma.config import Settings
 from lusoma.model_client import ModelClient
 from lusoma.scan.builtin.reader import BuiltInTimetableReader
 from lusoma.scan.reader import TimetableReader
 from lusoma.scan.vision import VisionTimetableReader
 
-# A model needs tens of seconds to write out a full week. The app waits for 60.
-MODEL_TIMEOUT_SECONDS = 50
+# A model needs tens of seconds to write out a full week. The app waits for 120.
+MODEL_TIMEOUT_SECONDS = 90
 
 
 def create_timetable_reader(settings: Settings) -> TimetableReader:
@@ -18,8 +20,9 @@ def create_timetable_reader(settings: Settings) -> TimetableReader:
                 timeout_seconds=MODEL_TIMEOUT_SECONDS,
             )
         )
-    if settings.tessdata_prefix is None:
+    directory = settings.tessdata_prefix
+    if directory is None or not Path(directory, "eng.traineddata").is_file():
         raise ValueError(
             "TESSDATA_PREFIX must name the directory that `tesseract --list-langs` prints"
         )
-    return BuiltInTimetableReader(tessdata_directory=settings.tessdata_prefix)
+    return BuiltInTimetableReader(tessdata_directory=directory)

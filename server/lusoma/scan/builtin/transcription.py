@@ -1,5 +1,6 @@
 """Turns an image into a sheet of recognised text lines."""
 
+import re
 from dataclasses import replace
 from statistics import fmean
 
@@ -12,6 +13,9 @@ from lusoma.scan.builtin.layout.time_labels import resembles_time
 from lusoma.scan.builtin.text import TextLine
 
 MIN_ROTATED_CONFIDENCE = 55
+
+# Punctuation, or the piece of a rule that was read as a letter.
+_MARK_PATTERN = re.compile(r"[\W_]*(?:[Iil]\b[\W_]*)*")
 
 
 def transcribe_image(color: Pixels, recognizer: TextRecognizer) -> Sheet | None:
@@ -29,7 +33,7 @@ def transcribe_image(color: Pixels, recognizer: TextRecognizer) -> Sheet | None:
     for index, readings in zip(doubtful_times, rereadings, strict=True):
         lines[index] = replace(lines[index], alternatives=lines[index].alternatives + readings)
     lines = _resolve_rotated_words(lines, page.lines)
-    lines = [line for line in lines if any(map(str.isalnum, line.text))]
+    lines = [line for line in lines if not _MARK_PATTERN.fullmatch(line.text)]
     return Sheet(lines, page.separators, page.color) if lines else None
 
 

@@ -8,8 +8,9 @@ from itertools import combinations
 from rapidfuzz import fuzz
 
 from lusoma.scan.builtin.content.codes import Code
-from lusoma.scan.builtin.content.phrases import Phrase, Role
+from lusoma.scan.builtin.content.phrases import Phrase
 from lusoma.scan.builtin.content.titles import is_emphasized
+from lusoma.scan.builtin.content.wording import Role
 
 MIN_TITLE_SIMILARITY = 70
 # Descenders alone make a line about 1.3 times as tall as a line of capitals.

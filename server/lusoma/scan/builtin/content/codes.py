@@ -47,7 +47,8 @@ def find_codes(text: str) -> list[Code]:
         if len(number) == 2 and not separator and re.search(r"[A-Z]{2}[OISi]$", prefix):
             prefix, number = prefix[:-1], prefix[-1].upper() + number
         is_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
-        is_word = prefix.islower() and separator
+        # Some capitals differ from their lower case only in size.
+        is_word = prefix.islower() and separator and prefix.strip("cosuvwxzpim")
         if not (is_short or is_word or _NON_COURSE_PATTERN.fullmatch(prefix.upper())):
             separator = "-" if separator.strip() else separator
             number = number.translate(_DIGIT_REPAIRS)
@@ -59,4 +60,6 @@ def _repair_characters(text: str) -> str:
     """Replace misread characters one for one, so that positions in `text` stay valid."""
     # In "CSL 2100bject" the last digit is the first letter of the name.
     text = re.sub(r"(?<=\d{3})0(?=[a-z]{2})", "O", text)
+    text = re.sub(r"(?<=\d\d)[|lI](?![A-Za-z])", "1", text)
+    text = re.sub(r"^([^\[(]*\d\d)\]", r"\g<1>1", text)
     return re.sub(r"[$§]", "S", text)

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from lusoma.scan.builtin.content.codes import find_codes
-from lusoma.scan.builtin.content.phrases import Phrase, Role, clean_text, is_break
+from lusoma.scan.builtin.content.phrases import Phrase
 from lusoma.scan.builtin.content.titles import (
     Paragraph,
     group_paragraphs,
@@ -14,6 +14,7 @@ from lusoma.scan.builtin.content.titles import (
     join_phrases,
     select_title,
 )
+from lusoma.scan.builtin.content.wording import Role, clean_text, is_break
 from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.layout.placement import ColumnKind
 

@@ -6,9 +6,10 @@ from dataclasses import dataclass, replace
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.courses import Course
-from lusoma.scan.builtin.content.phrases import Phrase, Role, clean_text, split_phrases
+from lusoma.scan.builtin.content.phrases import Phrase, split_phrases
 from lusoma.scan.builtin.content.spelling import fold_lookalikes
 from lusoma.scan.builtin.content.titles import group_paragraphs, join_phrases
+from lusoma.scan.builtin.content.wording import Role, clean_text
 from lusoma.scan.builtin.geometry import group_connected
 from lusoma.scan.builtin.layout.columns import Header, find_header
 from lusoma.scan.builtin.layout.sheet import Sheet

@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from itertools import pairwise
 from statistics import mean
 
-from lusoma.scan.builtin.content.phrases import Phrase, Role
+from lusoma.scan.builtin.content.phrases import Phrase
+from lusoma.scan.builtin.content.wording import Role
 from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.text import enclose_lines
 
@@ -22,6 +23,7 @@ MAX_PITCH_RATIO = 1.45
 _OPEN_ENDING_PATTERN = re.compile(r"(?i)(\b(and|of|to|for|in|the|with)|[&/,-])$")
 _CONTINUATION_PATTERN = re.compile(r"[a-z]{2}|&|\(?(?i:lab|laboratory)\W*$|(\d|I{1,3}|IV)$")
 _INITIALS_PATTERN = re.compile(r"[A-Z]{1,4}(?: ?[/,+] ?[A-Z]{1,4})*|(?:[A-Z][.,-] ?)+\w*.*")
+_PERSON_PATTERN = re.compile(r"[A-Z][a-z]{2,}(?: [A-Z][a-z]{3,}){1,2}")
 # Words and endings that are common in the names of subjects and rare in those of people.
 _SUBJECT_PATTERN = re.compile(
     r"(ics?|ions?|\w{3}ing|logy|ments?|ences?|ures?|[st]is|[tio]ry|ity|phy|ical|onal|ware|systems?)\b"
@@ -127,6 +129,9 @@ def _is_continuation(paragraph: Paragraph, phrase: Phrase, cell_width: int) -> b
     if _INITIALS_PATTERN.fullmatch(phrase.text) or previous.text.isupper() != phrase.text.isupper():
         return False
     if role is Role.LECTURER and (len(paragraph) > 1 or resembles_subject(phrase.text)):
+        return False
+    is_person = _PERSON_PATTERN.fullmatch(phrase.text) and not resembles_subject(phrase.text)
+    if is_person and resembles_subject(join_phrases(paragraph)):
         return False
     # The line was wrapped if its first word, a space and the cell's padding did not fit above.
     upper = previous.line.box

@@ -48,6 +48,8 @@ ORIENTATION_SAMPLE_SIZE = 6
 UPRIGHT_CONFIDENCE = 80
 HORIZONTAL_CONFIDENCE = 62
 MIN_TEXT_CONFIDENCE = 35
+# The other orientation replaces the surveyed one only when it reads better by this much.
+SURVEY_BONUS = 15
 
 
 @dataclass(frozen=True)
@@ -77,7 +79,7 @@ def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
             segment_page(straightened, source_height * scale), recognizer
         )
         if confidence > best_confidence:
-            best_confidence, best_page = confidence, page
+            best_confidence, best_page = confidence + SURVEY_BONUS, page
         if confidence >= HORIZONTAL_CONFIDENCE:
             break
     return best_page
@@ -139,8 +141,9 @@ def _invert_page(page: Page) -> Page:
 
 
 def _sample_lines(lines: list[LineImage]) -> list[LineImage]:
-    """Return tall lines of a word or two, which are legible and quick to read."""
-    words = [line for line in lines if 3 < line.box.x.length / line.box.y.length < 12]
-    words.sort(key=lambda line: line.box.y.length, reverse=True)
-    step = max(1, len(words) // (2 * ORIENTATION_SAMPLE_SIZE))
-    return words[::step][:ORIENTATION_SAMPLE_SIZE]
+    """Return lines of a word or two that are clear, but not as large as a logo."""
+    words = [line for line in lines if 2.5 < line.box.x.length / line.box.y.length < 12]
+    words.sort(key=lambda line: line.box.y.length * int(line.ink.max()))
+    typical = words[len(words) // 2 : len(words) - len(words) // 10]
+    step = max(1, len(typical) // ORIENTATION_SAMPLE_SIZE)
+    return typical[::step][-ORIENTATION_SAMPLE_SIZE:]

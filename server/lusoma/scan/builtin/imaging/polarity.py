@@ -10,6 +10,7 @@ from lusoma.scan.builtin.imaging.ink import MIN_STROKE_CONTRAST
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
     apply_closing,
+    apply_dilation,
     apply_opening,
     as_pixels,
 )
@@ -72,10 +73,14 @@ def refine_polarity(backgrounds: Backgrounds, is_light: Pixels) -> Pixels:
     light_ink = as_pixels(cv2.subtract(backgrounds.gray, backgrounds.dark))
     dark_votes = _count_votes(dark_ink, light_ink, backgrounds.light, backgrounds.glyph_height)
     light_votes = _count_votes(light_ink, dark_ink, backgrounds.dark, backgrounds.glyph_height)
-    is_decisive = (
-        np.maximum(dark_votes, light_votes) > 2.0 * np.minimum(dark_votes, light_votes) + MIN_VOTES
-    )
-    return as_pixels(np.where(is_decisive, dark_votes > light_votes, is_light))
+    has_dark_glyphs = as_pixels(dark_votes > 2.0 * light_votes + MIN_VOTES)
+    has_light_glyphs = as_pixels(light_votes > 2.0 * dark_votes + MIN_VOTES)
+    # The decision also holds in the margin between the glyphs and the edge of their block.
+    for reach in (2 * size, 1):
+        near_dark = apply_dilation(has_dark_glyphs, reach, reach)
+        near_light = apply_dilation(has_light_glyphs, reach, reach)
+        is_light = np.where(near_dark == near_light, is_light, near_dark)
+    return is_light
 
 
 def _count_votes(ink: Pixels, rival_ink: Pixels, background: Pixels, height: float) -> Pixels:

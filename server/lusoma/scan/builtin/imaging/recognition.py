@@ -23,7 +23,6 @@ RAW_LINE = cast(PSM, PSM.RAW_LINE)
 WORD_LEVEL = cast(RIL, RIL.WORD)
 
 # In pixels. Tesseract reads a wide border at the ends of a line as punctuation.
-VERTICAL_BORDER = 7
 HORIZONTAL_BORDER = 1
 # The share of a line that its words span, allowing for punctuation that was dropped.
 MIN_COVERAGE = 0.7
@@ -38,11 +37,14 @@ class RecognitionPass:
     segmentation_mode: PSM
     sharpening: float = 0.0
     whitelist: str = ""
+    vertical_border: int = 7
 
 
+# Raw mode skips layout analysis and scales the border with the line, so the first pass, whose
+# border is widest in proportion, gives the network the fewest columns to read.
 TEXT_PASSES = (
-    RecognitionPass(30, SINGLE_LINE, sharpening=0.9),
-    RecognitionPass(34, RAW_LINE),
+    RecognitionPass(30, RAW_LINE, sharpening=0.9, vertical_border=11),
+    RecognitionPass(34, SINGLE_LINE, sharpening=0.4),
     RecognitionPass(23, SINGLE_LINE, sharpening=1.6),
 )
 TIME_PASSES = (
@@ -112,8 +114,10 @@ class TextRecognizer:
         best, *others = sorted(
             readings, key=lambda words: -_measure_support(words, readings, image)
         )
-        if len(best) == 1:
-            best = (replace(best[0], text=restore_capitals(best[0].text, image.ink)),)
+        if best:
+            width = best[0].x.high - image.crop_box.x.low if len(best) > 1 else None
+            text = restore_capitals(best[0].text, image.ink[:, :width])
+            best = (replace(best[0], text=text), *best[1:])
         return TextLine(best, image.box, stroke_width, tuple(map(_join_words, others)))
 
     def _recognize(self, image: LineImage, step: RecognitionPass) -> tuple[Word, ...]:
@@ -176,5 +180,5 @@ def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
     darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
     lower_rows = darkness[-len(darkness) // 4 :]
     lower_rows[(lower_rows > 0.4).mean(axis=1) > 0.88] = 0
-    border = ((VERTICAL_BORDER, VERTICAL_BORDER), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
+    border = ((step.vertical_border, step.vertical_border), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
     return np.pad(as_pixels(255 - 255 * darkness), border, constant_values=255)

@@ -23,6 +23,8 @@ from lusoma.scan.builtin.imaging.morphology import (
 from lusoma.scan.builtin.imaging.separators import Separators
 
 MIN_LINE_HEIGHT = 0.42
+# Several glyphs in a row are small print down to this height, whatever the size of other text.
+MIN_WORD_PIXELS = 6
 MAX_GLYPH_HEIGHT = 6.0
 # As shares of the usual glyph's contrast. Fainter marks are noise, or pieces of a faint rule.
 MIN_CONTRAST = 0.2
@@ -57,9 +59,7 @@ def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height:
     is_fragment = is_faint | (
         touches_rule & (np.minimum(widths, heights) <= 2) & (areas < glyph_height)
     )
-    is_horizontal_bar = (widths > 2 * glyph_height) & (
-        heights < 0.8 * MIN_LINE_HEIGHT * glyph_height
-    )
+    is_horizontal_bar = (widths > 2 * glyph_height) & (heights < MIN_WORD_PIXELS)
     is_vertical_bar = (heights > 1.7 * glyph_height) & (heights > 10 * widths)
     is_frame = (heights > 2 * glyph_height) & (areas < 0.12 * widths * heights)
     is_glyph = (
@@ -92,6 +92,7 @@ def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float)
         part
         for group in groups.values()
         if max(box.y.length for box in group) >= MIN_LINE_HEIGHT * glyph_height
+        or sum(box.y.length >= MIN_WORD_PIXELS for box in group) > 1
         for part in _split_touching_lines(enclose_boxes(group), glyphs, glyph_height)
     ]
     return _merge_overlapping(boxes)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from lusoma.scan.builtin.geometry import Box
+from lusoma.scan.builtin.geometry import Box, Span
 from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
@@ -82,11 +82,14 @@ def add_edges(rules: Separators, gray: Pixels, glyphs: Pixels, glyph_height: flo
 def remove_underlines(separators: Separators, lines: list[Box], glyph_height: float) -> Separators:
     """Erase the underlines and highlights of `lines`, which end where their line ends."""
     horizontal = separators.horizontal.copy()
+    margin = round(glyph_height)
     for line in lines:
-        region = horizontal[
-            Box(line.x.expand(glyph_height), line.y.expand(0.7 * glyph_height)).slices
-        ]
-        region[(region[:, 0] | region[:, -1]) == 0] = 0
+        x, y = line.x.expand(margin), line.y.expand(0.7 * glyph_height)
+        if separators.vertical[line.y.center, x.low : x.high].any():
+            # The top and the bottom of a narrow block also end where its text ends.
+            y = Span(line.y.center, line.y.high + margin // 2)
+        region = horizontal[Box(x, y).slices]
+        region[~(region[:, :margin].all(axis=1) | region[:, -margin:].all(axis=1))] = 0
     return Separators(horizontal, separators.vertical)
 
 

@@ -10,7 +10,10 @@ Matrix = NDArray[np.float64]
 
 # Longer side, in pixels, of the copies in which segments are detected. Rules show in the first;
 # in the second a text line blurs into a bar, which gives an unruled sheet its direction.
-DETECTION_SIZES = (900, 300)
+RULE_DETECTION_SIZE = 720
+TEXT_DETECTION_SIZE = 260
+# With rules of this total length, the less precise text lines are not needed.
+MIN_GRID_LENGTH = 5
 # As a share of the longer side. Shorter segments are mostly character strokes.
 MIN_SEGMENT_LENGTH = 0.04
 # Each fitting round keeps the segments whose slope is within this distance of the previous fit.
@@ -20,13 +23,21 @@ MIN_TOTAL_LENGTH = 0.5
 MIN_POSITION_SPREAD = 0.04
 # A correction below this slope costs sharpness and gains nothing.
 MIN_CORRECTION = 0.003
+# The slope of text lines is uncertain by this much.
+MIN_TEXT_CORRECTION = 0.025
+MIN_ALIGNED_SHARE = 0.55
 
 
 def estimate_homography(gray: Pixels) -> Matrix:
     """Return the transform that removes tilt and keystone, up to a multiple of 90 degrees."""
-    segments = np.vstack([_detect_segments(gray, size) for size in DETECTION_SIZES])
-    if len(segments) == 0:
+    rules = _detect_segments(gray, RULE_DETECTION_SIZE)
+    rule_length = _measure_lengths(rules).sum()
+    if rule_length >= MIN_TOTAL_LENGTH and _are_axis_aligned(rules):
         return np.eye(3)
+    is_ruled = rule_length >= MIN_GRID_LENGTH
+    segments = (
+        rules if is_ruled else np.vstack((rules, _detect_segments(gray, TEXT_DETECTION_SIZE)))
+    )
     rotation = _estimate_rotation(segments)
     segments = transform_points(segments.reshape(-1, 2), rotation).reshape(-1, 4)
     row_slope, row_convergence = _fit_slopes(segments) or (0.0, 0.0)
@@ -36,7 +47,7 @@ def estimate_homography(gray: Pixels) -> Matrix:
         [[1, column_slope, 0], [row_slope, 1, 0], [-row_convergence, -column_convergence, 1]]
     )
     correction = np.linalg.inv(projection) @ rotation
-    if np.abs(correction - np.eye(3)).max() < MIN_CORRECTION:
+    if np.abs(correction - np.eye(3)).max() < (MIN_CORRECTION if is_ruled else MIN_TEXT_CORRECTION):
         return np.eye(3)
     height, width = gray.shape
     size = max(height, width)
@@ -87,6 +98,14 @@ def _measure_lengths(segments: Matrix) -> Matrix:
     return np.asarray(np.linalg.norm(segments[:, 2:] - segments[:, :2], axis=1), np.float64)
 
 
+def _are_axis_aligned(segments: Matrix) -> bool:
+    """Return whether most of `segments` are exactly parallel to an axis, as in a screenshot."""
+    deltas = np.abs(segments[:, 2:] - segments[:, :2])
+    lengths = _measure_lengths(segments)
+    is_aligned = deltas.min(axis=1) < MIN_CORRECTION * lengths
+    return bool(lengths[is_aligned].sum() >= MIN_ALIGNED_SHARE * lengths.sum())
+
+
 def _estimate_rotation(segments: Matrix) -> Matrix:
     x1, y1, x2, y2 = segments.T
     # Multiplying by four maps directions that are 90 degrees apart onto the same phase.
@@ -106,7 +125,7 @@ def _fit_slopes(segments: Matrix) -> tuple[float, float] | None:
     lengths = _measure_lengths(segments)
     slope = convergence = 0.0
     for tolerance in SLOPE_TOLERANCES:
-        weights = lengths**3 * (np.abs(slopes - slope - convergence * intercepts) < tolerance)
+        weights = lengths**2 * (np.abs(slopes - slope - convergence * intercepts) < tolerance)
         if not weights.any():
             return None
         covariance = np.cov(intercepts, slopes, aweights=weights, bias=True)

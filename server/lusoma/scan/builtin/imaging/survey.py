@@ -25,6 +25,8 @@ from lusoma.scan.builtin.imaging.polarity import (
 SURVEY_SIZE = 2000
 ASSUMED_GLYPH_HEIGHT = 13
 MIN_GLYPH_PIXELS = 4
+# Below the median, because small print suffers more from a wrong scale than headings do.
+SIZE_QUANTILE = 0.4
 # A day, a time and a course take more glyphs than the first count. Only noise and textures
 # have more than the second.
 MIN_GLYPH_COUNT = 15
@@ -62,7 +64,7 @@ def survey_text(gray: Pixels) -> TextSurvey | None:
         & (components.areas > widths * heights / 5)
     )
     contrasts = components.compute_means(ink)
-    is_glyph &= contrasts > estimate_text_contrast(contrasts[is_glyph]) / 2
+    is_glyph &= contrasts > estimate_text_contrast(contrasts[is_glyph]) * 0.4
     if not MIN_GLYPH_COUNT <= is_glyph.sum() <= MAX_GLYPH_COUNT:
         return None
     widths, heights = widths[is_glyph], heights[is_glyph]
@@ -73,7 +75,7 @@ def survey_text(gray: Pixels) -> TextSurvey | None:
     vertical_count = cv2.connectedComponents(apply_dilation(glyphs, 1, spacing))[0]
     # Weighting by the other side keeps specks from outnumbering the glyphs.
     return TextSurvey(
-        glyph_width=float(np.median(np.repeat(widths, heights))) / scale,
-        glyph_height=float(np.median(np.repeat(heights, widths))) / scale,
+        glyph_width=float(np.quantile(np.repeat(widths, heights), SIZE_QUANTILE)) / scale,
+        glyph_height=float(np.quantile(np.repeat(heights, widths), SIZE_QUANTILE)) / scale,
         is_sideways=vertical_count < horizontal_count,
     )

@@ -2,6 +2,7 @@
 
 import re
 
+import cv2
 import numpy as np
 
 from lusoma.scan.builtin.geometry import find_runs
@@ -16,8 +17,9 @@ _CAPITALS = str.maketrans("il|eb", "IIICD")
 
 def measure_stroke_width(ink: Pixels) -> float:
     """Return twice the area of the strokes divided by their perimeter."""
-    values = np.clip(ink.astype(np.float32) - 0.2 * ink.max(), 0, None)
-    perimeter = np.hypot(*np.gradient(values)).sum()
+    values = np.maximum(ink.astype(np.float32) - 0.2 * int(ink.max()), 0)
+    x_gradient, y_gradient = (cv2.Sobel(values, -1, dx, 1 - dx, ksize=1) for dx in (1, 0))
+    perimeter = cv2.magnitude(x_gradient, y_gradient).sum() / 2
     return float(2 * values.sum() / max(perimeter, 1))
 
 
@@ -28,7 +30,7 @@ def restore_capitals(text: str, ink: Pixels) -> str:
     """
     if len(text) > MAX_ABBREVIATION_LENGTH or not re.fullmatch(r"[A-Z&|bceijklopsuvwxyz]+", text):
         return text
-    strokes = ink > ink.max() * 0.6
+    strokes = ink > ink.max(initial=0) * 0.6
     glyph_count = len(find_runs(strokes.any(axis=0)))
     deduplicated = (
         re.sub(r"(?<=C)c|(?<=O)o|(?<=S)s", "", text)

@@ -17,8 +17,10 @@ SAMPLE_COUNT = 10
 
 
 def differ_in_fill(sheet: Sheet, first: Box, second: Box) -> bool:
-    difference = sheet.measure_fill(first) - sheet.measure_fill(second)
-    return bool(np.ptp(difference) > MIN_TINT or abs(difference.mean()) > MIN_CONTRAST)
+    darker, lighter = sorted((sheet.measure_fill(box) for box in (first, second)), key=sum)
+    # A shadow scales all channels alike.
+    tint = darker - lighter * (darker.sum() + 1) / (lighter.sum() + 1)
+    return bool(np.ptp(tint) > MIN_TINT or (lighter - darker).mean() > MIN_CONTRAST)
 
 
 def extend_blocks(

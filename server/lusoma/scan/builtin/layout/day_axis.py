@@ -155,12 +155,14 @@ def _find_misread_label(
     position = known.box.get_span(direction).center + day_offset * pitch
     across = direction.perpendicular
     known_span = known.box.get_span(across)
+    header_edge = sheet.find_enclosure(known.box).get_span(across).high
     candidates = [
         line
         for line in sheet.lines
         if abs(line.box.get_span(direction).center - position) < 0.45 * pitch
         and line.box.get_span(across).is_aligned_with(known_span)
         and line.box.get_span(across).length < 2 * known_span.length
+        and abs(sheet.cell_boxes[line.box].get_span(across).high - header_edge) < sheet.line_height
     ]
     for line in sorted(candidates, key=lambda line: -measure_day_similarity(line.text, weekday)):
         is_corner = any(word in line.text.lower() for word in ("time", "period", "date", "hour"))

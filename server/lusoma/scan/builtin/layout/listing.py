@@ -1,5 +1,6 @@
 """Places the rows of a list, in which each class prints its own time."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -20,6 +21,9 @@ from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_labels import find_label_runs, is_time_line
 from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label
 from lusoma.scan.builtin.text import TextLine, join_lines, sort_lines
+
+# A line with this many words in lower case is a sentence of a notice.
+MIN_PROSE_WORD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -43,6 +47,9 @@ def place_list_rows(sheet: Sheet) -> list[Placement]:
     columns: dict[ColumnKind, str] = {}
     for printed, band in zip(ranges, bands, strict=True):
         lines = _select_row(body, _clip_band(band, printed, headings))
+        if find_codes(printed.text):
+            # Another line with a code is a class whose own time is misread.
+            lines = [line for line in lines if line.box == printed.box or not find_codes(line.text)]
         ruled_lines = _select_row(body, sheet.find_enclosure(printed.box).y)
         own_columns = _read_columns(header, lines)
         columns = _complete_columns(own_columns, _read_columns(header, ruled_lines), columns)
@@ -94,7 +101,8 @@ def _find_ranges(sheet: Sheet) -> list[_PrintedRange]:
         if time := next(filter(None, (resolve_range(*times[:2]) for times in parsed)), None):
             candidates.append(_PrintedRange(time, label.box, label.readings[0]))
     for line in sheet.lines:
-        if time := extract_time_range(line.text)[0]:
+        is_prose = len(re.findall(r"\b[a-z]{2,}\b(?<![ap]m)", line.text)) >= MIN_PROSE_WORD_COUNT
+        if (time := extract_time_range(line.text)[0]) and (find_codes(line.text) or not is_prose):
             candidates.append(_PrintedRange(time, line.box, line.text))
     ranges: list[_PrintedRange] = []
     for candidate in candidates:

@@ -36,5 +36,7 @@ def _take_weekdays(words: list[str]) -> list[int]:
 
 
 def _parse_days(word: str) -> list[int]:
+    if len(word) < 3 and word.islower():
+        return []
     weekday = parse_weekday(word)
     return [weekday] if weekday else parse_day_initials(word)

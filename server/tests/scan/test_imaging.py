@@ -1,0 +1,75 @@
+import numpy as np
+import pytest
+from PIL import Image, ImageDraw, ImageFont
+
+from dev.services import find_tessdata_directory
+from lusoma.scan.builtin.imaging.page import segment_page
+from lusoma.scan.builtin.imaging.recognition import TextRecognizer
+from lusoma.scan.builtin.imaging.repeats import find_originals
+from lusoma.scan.builtin.imaging.straighten import estimate_homography
+from lusoma.scan.builtin.imaging.survey import survey_text
+from tests.scan.layouts import RULED, UNRULED, draw_list, generate_entries
+
+GLYPH_HEIGHT = 17
+
+
+@pytest.fixture(scope="module")
+def recognizer():
+    return TextRecognizer(tessdata_directory=find_tessdata_directory(), thread_count=1)
+
+
+def segment_cells(*cells):
+    """Segment a ruled row of `cells`, each a text with its colour and the colour of its fill."""
+    image = Image.new("RGB", (700, 200), "white")
+    draw = ImageDraw.Draw(image)
+    for index, (text, color, fill) in enumerate(cells):
+        left = 40 + 124 * index
+        draw.rectangle((left, 60, left + 125, 130), fill, "black", width=2)
+        draw.text((left + 62, 95), text, color, ImageFont.load_default(24), "mm")
+    return segment_page(np.asarray(image), GLYPH_HEIGHT)
+
+
+def segment_texts(*texts):
+    return segment_cells(*((text, "black", "white") for text in texts))
+
+
+def draw_gray_list(style=RULED):
+    return draw_list(generate_entries(seed=1), style).convert("L")
+
+
+@pytest.mark.parametrize("style", [RULED, UNRULED])
+def test_estimates_the_tilt_of_a_sheet(style):
+    tilted = draw_gray_list(style).rotate(6, Image.Resampling.BICUBIC, expand=True, fillcolor=255)
+
+    homography = estimate_homography(np.asarray(tilted))
+
+    assert np.degrees(np.arctan2(homography[1, 0], homography[0, 0])) == pytest.approx(6, abs=1)
+
+
+def test_leaves_a_straight_sheet_unwarped():
+    assert np.array_equal(estimate_homography(np.asarray(draw_gray_list())), np.eye(3))
+
+
+@pytest.mark.parametrize(("quarter_turns", "expected"), [(0, False), (1, True)])
+def test_detects_sideways_text(quarter_turns, expected):
+    gray = np.rot90(np.asarray(draw_gray_list()), quarter_turns)
+
+    assert survey_text(gray).is_sideways is expected
+
+
+def test_a_rule_divides_neighbouring_text(recognizer):
+    lines = recognizer.read_lines(segment_texts("BSE 4202", "MTH 2203").lines)
+
+    assert [line.text for line in lines] == ["BSE 4202", "MTH 2203"]
+
+
+def test_reads_light_and_dark_text_side_by_side(recognizer):
+    page = segment_cells(("Monday", "white", "navy"), ("Physics", "black", "gold"))
+
+    assert [line.text for line in recognizer.read_lines(page.lines)] == ["Monday", "Physics"]
+
+
+def test_only_an_identical_line_reuses_a_reading():
+    page = segment_texts("BSE 4206", "BSE 4208", "BSE 4206")
+
+    assert find_originals(page.lines) == [0, 1, 0]
