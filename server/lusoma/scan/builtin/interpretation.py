@@ -23,7 +23,8 @@ from lusoma.scan.builtin.layout.sheet import Sheet
 
 def interpret_sheet(sheet: Sheet) -> list[Meeting]:
     """Read `sheet` in each layout, and keep the reading that fills the most time slots."""
-    layouts = [place_list_rows(sheet), *(place_grid_cells(sheet, item) for item in Direction)]
+    # The list comes last so that a grid wins over a key that repeats its classes.
+    layouts = [*(place_grid_cells(sheet, item) for item in Direction), place_list_rows(sheet)]
     placements, meetings = max(
         ((placements, _read_meetings(placements)) for placements in layouts),
         key=lambda reading: len({(meeting.weekday, meeting.time) for meeting in reading[1]}),

@@ -12,7 +12,9 @@ from lusoma.scan.builtin.content.phrases import Phrase
 from lusoma.scan.builtin.content.titles import is_emphasized
 from lusoma.scan.builtin.content.wording import Role
 
+# Two readings of one title are at least this similar, and two of a short group name nearly so.
 MIN_TITLE_SIMILARITY = 70
+MIN_GROUP_SIMILARITY = 55
 # Descenders alone make a line about 1.3 times as tall as a line of capitals.
 LARGER_TYPE_RATIO = 1.6
 
@@ -22,19 +24,15 @@ def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
     room_prefixes = _find_room_prefixes(cells)
     primaries = [_select_primary_code(phrases, room_prefixes) for phrases in cells]
     primary_counts = Counter(_get_form(code) for code in primaries if code)
-    counts = Counter(_get_form(item.code) for phrases in cells for item in phrases if item.code)
+    codes = [phrase.code for phrases in cells for phrase in phrases if phrase.code]
+    counts = Counter(map(_get_form, codes))
     # A room comes first only where the course's code is misread. Several courses in one cell
     # come first equally seldom, but they have more numbers than a building has rooms in use.
-    numbers = Counter(
-        _get_form(code)
-        for code in {
-            item.text: item.code for phrases in cells for item in phrases if item.code
-        }.values()
-    )
+    number_counts = Counter({code.text: _get_form(code) for code in codes}.values())
     course_forms = {
         form
         for form, count in primary_counts.items()
-        if 3 * count > counts[form] or numbers[form] > 3
+        if 3 * count > counts[form] or number_counts[form] > 3
     }
 
     def assign_role(phrase: Phrase) -> Phrase:
@@ -51,20 +49,19 @@ def remove_group_names(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
         for phrases in cells
         if any(phrase.code and phrase.line is not phrases[0].line for phrase in phrases)
     ]
-    courses_by_heading: dict[str, list[str]] = defaultdict(list)
-    for first, *others in headed:
-        courses_by_heading[first.text].append(next(item.text for item in others if item.code))
-    groups = [
-        heading
-        for heading, codes in courses_by_heading.items()
-        if 2 * len(codes) > len(cells) and len(set(codes)) > 2
-    ]
-    return [
-        phrases[1:]
-        if phrases in headed and any(fuzz.ratio(phrases[0].text, group) > 55 for group in groups)
-        else phrases
-        for phrases in cells
-    ]
+    headings = Counter(phrases[0].text for phrases in headed)
+    group = max(headings, key=headings.__getitem__, default="")
+    members = [phrases for phrases in headed if _is_reading_of(group, phrases[0])]
+    codes = {next(item.text for item in phrases[1:] if item.code) for phrases in members}
+    if 2 * len(members) <= len(cells) or 2 * headings[group] < len(members) or len(codes) < 3:
+        return list(cells)
+    return [phrases[1:] if phrases in members else phrases for phrases in cells]
+
+
+def _is_reading_of(group: str, phrase: Phrase) -> bool:
+    if phrase.code:
+        return phrase.text == group
+    return fuzz.ratio(phrase.text, group) > MIN_GROUP_SIMILARITY
 
 
 def _get_form(code: Code) -> tuple[str, int]:

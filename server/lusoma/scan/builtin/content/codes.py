@@ -39,21 +39,33 @@ def find_codes(text: str) -> list[Code]:
     codes = []
     for match in _CODE_PATTERN.finditer(_repair_characters(text)):
         prefix, separator, number, suffix = match.groups()
-        if sum(map(str.isupper, prefix)) > 1 or prefix[0].isdigit():
-            prefix = re.sub(r"l|1$|^1(?=[A-Z]{2}$)", "I", prefix)
-        if not separator and re.search(r"[A-Z]{3}O$", prefix) and number.startswith("0"):
-            # Tesseract reads one zero twice when it cannot decide between "O" and "0".
-            prefix, number = prefix[:-1], number.zfill(3)
-        if len(number) == 2 and not separator and re.search(r"[A-Z]{2}[OISi]$", prefix):
-            prefix, number = prefix[:-1], prefix[-1].upper() + number
-        is_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
+        if not separator:
+            prefix, number = _repair_boundary(prefix, number)
+        is_too_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
         # Some capitals differ from their lower case only in size.
         is_word = prefix.islower() and separator and prefix.strip("cosuvwxzpim")
-        if not (is_short or is_word or _NON_COURSE_PATTERN.fullmatch(prefix.upper())):
+        prefix = _repair_prefix(prefix)
+        if not (is_too_short or is_word or _NON_COURSE_PATTERN.fullmatch(prefix)):
             separator = "-" if separator.strip() else separator
             number = number.translate(_DIGIT_REPAIRS)
-            codes.append(Code(prefix.upper(), separator, number, suffix, *match.span()))
+            codes.append(Code(prefix, separator, number, suffix, *match.span()))
     return codes
+
+
+def _repair_boundary(prefix: str, number: str) -> tuple[str, str]:
+    """Move a first digit that was read as a letter, or as both, out of `prefix`."""
+    if len(number) == 2 and re.search(r"[A-Z]{2}[OISil]$", prefix):
+        return prefix[:-1], prefix[-1].replace("i", "I") + number
+    if re.search(r"[A-Z]{3}O$", prefix) and number.startswith("0"):
+        return prefix[:-1], number
+    return prefix, number
+
+
+def _repair_prefix(prefix: str) -> str:
+    if sum(map(str.isupper, prefix)) > 1 or prefix[0].isdigit():
+        prefix = re.sub(r"l|1$|^1(?=[A-Z]{2}$)", "I", prefix)
+    # Tesseract reads "CC" as "CCC" when it gives both cases of one C.
+    return prefix.upper().replace("CCC", "CC")
 
 
 def _repair_characters(text: str) -> str:

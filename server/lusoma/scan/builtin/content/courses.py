@@ -12,6 +12,7 @@ from lusoma.scan.builtin.content.titles import (
     group_paragraphs,
     is_emphasized,
     join_phrases,
+    resembles_person,
     select_title,
 )
 from lusoma.scan.builtin.content.wording import Role, clean_text, is_break
@@ -99,10 +100,12 @@ def _parse_course(phrases: list[Phrase], cell: Box) -> Course | None:
     if label is None or is_break(join_phrases(label)):
         return None
     others = [paragraph for paragraph in paragraphs if paragraph is not title]
-    room = next((paragraph[0] for paragraph in others if paragraph[0].role is Role.ROOM), None)
+    rooms = [paragraph[0] for paragraph in others if paragraph[0].role is Role.ROOM]
+    # A bare number next to a named room is a section or a batch.
+    room = min(rooms, key=lambda phrase: phrase.text[0].isdigit(), default=None)
     return Course(
         label=join_phrases(label),
-        name=join_phrases(title) if title else None,
+        name=join_phrases(title) if title and code else None,
         lecturer=_find_lecturer(others),
         room=room.text if room else None,
         confidence=label[0].confidence,
@@ -136,9 +139,17 @@ def _select_name(
     following = after if after and after[0][0].role is not Role.ROOM else []
     for paragraphs in (following, before[-1:]):
         title = select_title(paragraphs, cell)
-        if title and not re.fullmatch(r"[A-Z]{2,3}|[A-Z][.,].*", join_phrases(title)):
+        if title and not _is_lecturer(title, code, before + after):
             return title
     return None
+
+
+def _is_lecturer(title: Paragraph, code: Phrase, paragraphs: list[Paragraph]) -> bool:
+    text = join_phrases(title)
+    if re.fullmatch(r"[A-Z]{2,3}|[A-Z][.,].*|.*(?i:lecturers?)", text):
+        return True
+    is_only_text = sum(item[0].role in (Role.TEXT, Role.LECTURER) for item in paragraphs) == 1
+    return is_only_text and title[0].line is not code.line and resembles_person(text)
 
 
 def _find_lecturer(paragraphs: list[Paragraph]) -> str | None:

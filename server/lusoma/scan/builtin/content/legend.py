@@ -8,7 +8,7 @@ from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.courses import Course
 from lusoma.scan.builtin.content.phrases import Phrase, split_phrases
 from lusoma.scan.builtin.content.spelling import fold_lookalikes
-from lusoma.scan.builtin.content.titles import group_paragraphs, join_phrases
+from lusoma.scan.builtin.content.titles import group_paragraphs, join_phrases, resembles_subject
 from lusoma.scan.builtin.content.wording import Role, clean_text
 from lusoma.scan.builtin.geometry import group_connected
 from lusoma.scan.builtin.layout.columns import Header, find_header
@@ -102,6 +102,7 @@ def _parse_entry(phrases: list[Phrase], header: Header | None) -> tuple[list[str
         if 1 < len(text) <= MAX_ABBREVIATION_LENGTH and (text[:2].isupper() or len(text) < 4)
     ]
     names = [text for text in texts[Role.TEXT] if text not in abbreviations and len(text) > 3]
+    names.sort(key=lambda text: not resembles_subject(text))
     if not names:
         return [], None
     columns = header.split_row(list({phrase.line for phrase in phrases})) if header else {}

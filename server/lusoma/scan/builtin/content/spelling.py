@@ -20,6 +20,8 @@ SAME_NAME_SIMILARITY = 99
 # Longer labels of different courses differ in more than one letter.
 MAX_AMBIGUOUS_LENGTH = 7
 
+# After folding. An abbreviation is corrected only within one of these groups.
+SIMILAR_GLYPHS = ("0BDP", "0CG", "BEFRT", "1JT", "HMN", "UVY")
 # When this share of the codes has one length, a longer code is suspect.
 UNIFORM_CODE_SHARE = 0.8
 
@@ -63,7 +65,20 @@ def unify_labels(courses: Sequence[Course]) -> list[Course]:
         corrections[label] = min(
             options, key=lambda other: _count_edits(label, other), default=label
         )
-    return [replace(course, label=corrections[course.label]) for course in courses]
+    courses = [replace(course, label=corrections[course.label]) for course in courses]
+    return [_correct_by_name(course, courses) for course in courses]
+
+
+def _correct_by_name(course: Course, courses: Sequence[Course]) -> Course:
+    """Correct a code that was misread as the code of another course, whose name differs."""
+    if course.confidence >= RELIABLE_CONFIDENCE or not resembles_subject(course.name or ""):
+        return course
+    namesakes = [
+        other
+        for other in courses
+        if other.name == course.name and _count_edits(other.label, course.label) <= 1
+    ]
+    return replace(course, label=max(namesakes, key=lambda other: other.confidence).label)
 
 
 def _remove_doubled_characters(courses: Sequence[Course]) -> list[Course]:
@@ -112,7 +127,14 @@ def _is_misreading(label: str, accepted: str, spellings: dict[str, _Spelling]) -
         return False
     if len(key) > MAX_AMBIGUOUS_LENGTH and not label.isupper():
         return len(spelling.confidences) == 1 and min(map(len, label.split())) > 2
-    return spelling.is_doubtful and other.support > 1.5 * spelling.support
+    changed = {
+        letter
+        for pair in zip(key, accepted_key, strict=False)
+        if len(set(pair)) > 1
+        for letter in pair
+    }
+    is_plausible = len(key) > 3 or any(changed <= set(group) for group in SIMILAR_GLYPHS)
+    return is_plausible and spelling.is_doubtful and other.support > 1.5 * spelling.support
 
 
 def _get_numbers(text: str) -> list[str]:

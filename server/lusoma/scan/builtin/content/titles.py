@@ -23,7 +23,7 @@ MAX_PITCH_RATIO = 1.45
 _OPEN_ENDING_PATTERN = re.compile(r"(?i)(\b(and|of|to|for|in|the|with)|[&/,-])$")
 _CONTINUATION_PATTERN = re.compile(r"[a-z]{2}|&|\(?(?i:lab|laboratory)\W*$|(\d|I{1,3}|IV)$")
 _INITIALS_PATTERN = re.compile(r"[A-Z]{1,4}(?: ?[/,+] ?[A-Z]{1,4})*|(?:[A-Z][.,-] ?)+\w*.*")
-_PERSON_PATTERN = re.compile(r"[A-Z][a-z]{2,}(?: [A-Z][a-z]{3,}){1,2}")
+_PERSON_PATTERN = re.compile(r"(?:[A-Z][a-z]{2,}|[A-Z]{1,3})(?: [A-Z][a-z]{3,}){1,2}")
 # Words and endings that are common in the names of subjects and rare in those of people.
 _SUBJECT_PATTERN = re.compile(
     r"(ics?|ions?|\w{3}ing|logy|ments?|ences?|ures?|[st]is|[tio]ry|ity|phy|ical|onal|ware|systems?)\b"
@@ -44,6 +44,10 @@ def is_emphasized(phrase: Phrase, other: Phrase) -> bool:
 
 def resembles_subject(text: str) -> bool:
     return bool(_SUBJECT_PATTERN.search(text))
+
+
+def resembles_person(text: str) -> bool:
+    return bool(_PERSON_PATTERN.fullmatch(text)) and not resembles_subject(text)
 
 
 def group_paragraphs(phrases: Sequence[Phrase], cell_width: int) -> list[Paragraph]:
@@ -130,8 +134,8 @@ def _is_continuation(paragraph: Paragraph, phrase: Phrase, cell_width: int) -> b
         return False
     if role is Role.LECTURER and (len(paragraph) > 1 or resembles_subject(phrase.text)):
         return False
-    is_person = _PERSON_PATTERN.fullmatch(phrase.text) and not resembles_subject(phrase.text)
-    if is_person and resembles_subject(join_phrases(paragraph)):
+
+    if resembles_person(phrase.text) and resembles_subject(join_phrases(paragraph)):
         return False
     # The line was wrapped if its first word, a space and the cell's padding did not fit above.
     upper = previous.line.box

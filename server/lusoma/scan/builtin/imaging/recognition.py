@@ -96,16 +96,8 @@ class TextRecognizer:
         )
 
     def _read_line(self, image: LineImage) -> TextLine:
-        stroke_width = measure_stroke_width(image.ink)
         if image.is_vertical:
-            readings = [
-                self._recognize(_rotate(image, turns), step)
-                for turns in (1, 3)
-                for step in TEXT_PASSES[:2]
-            ]
-            best = max(readings, key=compute_confidence)
-            words = tuple(replace(word, x=image.box.x) for word in best)
-            return TextLine(words, image.box, stroke_width)
+            return self._read_rotated_line(image)
         readings = []
         for step in TEXT_PASSES:
             readings.append(self._recognize(image, step))
@@ -118,7 +110,17 @@ class TextRecognizer:
             width = best[0].x.high - image.crop_box.x.low if len(best) > 1 else None
             text = restore_capitals(best[0].text, image.ink[:, :width])
             best = (replace(best[0], text=text), *best[1:])
-        return TextLine(best, image.box, stroke_width, tuple(map(_join_words, others)))
+        alternatives = tuple(map(_join_words, others))
+        return TextLine(best, image.box, measure_stroke_width(image.ink), alternatives)
+
+    def _read_rotated_line(self, image: LineImage) -> TextLine:
+        readings = [
+            self._recognize(_rotate(image, quarter_turns), step)
+            for quarter_turns in (1, 3)
+            for step in TEXT_PASSES[:2]
+        ]
+        words = (replace(word, x=image.box.x) for word in max(readings, key=compute_confidence))
+        return TextLine(tuple(words), image.box, measure_stroke_width(image.ink))
 
     def _recognize(self, image: LineImage, step: RecognitionPass) -> tuple[Word, ...]:
         scale = step.line_height / image.ink.shape[0]

@@ -14,6 +14,8 @@ RULE_DETECTION_SIZE = 720
 TEXT_DETECTION_SIZE = 260
 # With rules of this total length, the less precise text lines are not needed.
 MIN_GRID_LENGTH = 5
+# In gray levels. OpenCV's default of 2 hides the faint grid lines of a calendar.
+GRADIENT_ERROR = 0.8
 # As a share of the longer side. Shorter segments are mostly character strokes.
 MIN_SEGMENT_LENGTH = 0.04
 # Each fitting round keeps the segments whose slope is within this distance of the previous fit.
@@ -25,7 +27,7 @@ MIN_POSITION_SPREAD = 0.04
 MIN_CORRECTION = 0.003
 # The slope of text lines is uncertain by this much.
 MIN_TEXT_CORRECTION = 0.025
-MIN_ALIGNED_SHARE = 0.55
+MIN_ALIGNED_SHARE = 0.75
 
 
 def estimate_homography(gray: Pixels) -> Matrix:
@@ -86,7 +88,9 @@ def warp_image(
 def _detect_segments(gray: Pixels, size: int) -> Matrix:
     """Return rows of x1, y1, x2, y2, relative to the centre and in units of the longer side."""
     reduced = scale_image(gray, size / max(gray.shape))
-    detected = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE).detect(reduced)[0]
+    detected = cv2.createLineSegmentDetector(cv2.LSD_REFINE_NONE, quant=GRADIENT_ERROR).detect(
+        reduced
+    )[0]
     if detected is None:
         return np.empty((0, 4))
     height, width = reduced.shape
@@ -103,7 +107,7 @@ def _are_axis_aligned(segments: Matrix) -> bool:
     deltas = np.abs(segments[:, 2:] - segments[:, :2])
     lengths = _measure_lengths(segments)
     is_aligned = deltas.min(axis=1) < MIN_CORRECTION * lengths
-    return bool(lengths[is_aligned].sum() >= MIN_ALIGNED_SHARE * lengths.sum())
+    return bool(np.average(is_aligned, weights=lengths**2) >= MIN_ALIGNED_SHARE)
 
 
 def _estimate_rotation(segments: Matrix) -> Matrix:
