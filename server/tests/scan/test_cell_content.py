@@ -80,6 +80,7 @@ def test_a_name_without_a_code_is_the_label():
     ("text", "expected"),
     [
         ("BEC 1203\nBEC 2202", ["BEC 1203", "BEC 2202"]),
+        ("EC19P52/EC1\n9P53", ["EC19P52", "EC19P53"]),
         ("A1-DS A2-RDBMS", ["DS", "RDBMS"]),
         ("NLP (JO)\nDBMS (KM)", ["NLP", "DBMS"]),
     ],
@@ -91,6 +92,10 @@ def test_splits_parallel_classes(text, expected):
 @pytest.mark.parametrize("text", ["LUNCH BREAK", "Short Recess", "Free", "No classes", "L\nU\nN"])
 def test_a_break_is_no_class(text):
     assert read_courses(text) == []
+
+
+def test_a_name_that_resembles_a_break_is_a_class():
+    assert list_labels(read_courses("Integral Calculus")) == ["Integral Calculus"]
 
 
 def test_legend_names_an_abbreviation():

@@ -15,6 +15,8 @@ from lusoma.scan.builtin.content.wording import Role
 # Two readings of one title are at least this similar, and two of a short group name nearly so.
 MIN_TITLE_SIMILARITY = 70
 MIN_GROUP_SIMILARITY = 55
+# When fewer cells than this have a code, the sheet names its courses, and a code is a room.
+MIN_CODED_SHARE = 0.3
 # Descenders alone make a line about 1.3 times as tall as a line of capitals.
 LARGER_TYPE_RATIO = 1.6
 
@@ -89,7 +91,10 @@ def _find_room_prefixes(cells: Sequence[list[Phrase]]) -> set[str]:
                 titles_by_code[phrase.code.prefix, phrase.code.number].append(title)
             elif phrase.code:
                 votes[phrase.code.prefix] -= 1
+    coded_count = sum(any(phrase.code for phrase in phrases) for phrases in cells)
     for (prefix, _), titles in titles_by_code.items():
+        if coded_count < MIN_CODED_SHARE * len(cells):
+            votes[prefix] += 2
         conflicts = [fuzz.ratio(*pair) < MIN_TITLE_SIMILARITY for pair in combinations(titles, 2)]
         if conflicts:
             votes[prefix] += len(titles) if 2 * sum(conflicts) > len(conflicts) else -1

@@ -12,8 +12,10 @@ _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
     (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
     (?P<separator>\ ?[-–_=]\ ?|\ |)
-    (?P<number>\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}|\d\d)
-    (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|-\d{3}(?![\d:.])|)
+    (?P<number>\d\d[A-HJ-NP-R]\d\d
+        |\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}  # Misread digits
+        |\d\d)
+    (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|[-.]\d{3}(?![\d:.])|)
     (?![\d]|[:.]\d\d)""",
     re.VERBOSE,
 )
@@ -44,8 +46,10 @@ def find_codes(text: str) -> list[Code]:
         is_too_short = len(number) < 3 and (separator or len(prefix) < 3 or not prefix.isupper())
         # Some capitals differ from their lower case only in size.
         is_word = prefix.islower() and separator and prefix.strip("cosuvwxzpim")
+        # "Math 101" begins its line, and "Grace Atim 204" does not.
+        is_surname = prefix.istitle() and separator and re.search(r"[a-z] $", text[: match.start()])
         prefix = _repair_prefix(prefix)
-        if not (is_too_short or is_word or _NON_COURSE_PATTERN.fullmatch(prefix)):
+        if not (is_too_short or is_word or is_surname or _NON_COURSE_PATTERN.fullmatch(prefix)):
             separator = "-" if separator.strip() else separator
             number = number.translate(_DIGIT_REPAIRS)
             codes.append(Code(prefix, separator, number, suffix, *match.span()))

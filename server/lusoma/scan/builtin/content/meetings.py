@@ -45,7 +45,8 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
             return True
         is_word = len(label.replace(" ", "")) > 3
         if is_coded_sheet:
-            return confidences[label] >= RELIABLE_CONFIDENCE and (is_word or label.isupper())
+            is_name = (is_word or label.isupper()) and sum(map(str.islower, label.split())) < 3
+            return is_name and confidences[label] >= RELIABLE_CONFIDENCE
         if is_word:
             return confidences[label] >= MIN_LABEL_CONFIDENCE or (
                 " " in label and label[0].isupper()

@@ -32,7 +32,10 @@ class Phrase:
         return compute_confidence(tuple(words) or self.line.words)
 
 
-_BATCH_PATTERN = re.compile(r"(?:^|(?<=[ /,]))([A-HS](?:\d|[Il](?=-\w{2})) ?[-:] ?)(?=[A-Za-z]{2})")
+_BATCH_PATTERN = re.compile(
+    r"(?:^|(?<=[ /,]))((?:(?i:div|batch)[- ])?[A-HS](?:\d|[Il](?=[-:] ?\w{2})) ?[-:] ?)"
+    r"(?=[A-Za-z]{2})"
+)
 _STRAY_MARK_PATTERN = re.compile(r"\W*(?:[a-z]{1,2}|[A-Z])\W*")
 _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 
@@ -66,7 +69,7 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
         if previous.count("(") > previous.count(")") and ")" in line.text:
             space = "" if line.text.isupper() and len(line.text) <= 3 else " "
             joined[-1] = (previous + space + line.text, first_line)
-        elif re.search(r"\b[A-H]\d-$", previous):
+        elif re.search(r"\b[A-H]\d-$", previous) or _is_broken_code(previous, line.text):
             joined[-1] = (previous + line.text, first_line)
         elif is_wrapped_code and is_below and _is_leading_line(first_line, lines):
             joined[-1] = (f"{previous} {line.text}", first_line)
@@ -74,6 +77,17 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
             readings = (line.text, *line.alternatives)
             joined.append((next(filter(_starts_with_code, readings), line.text), line))
     return joined
+
+
+def _is_broken_code(upper: str, lower: str) -> bool:
+    """Return whether a list such as "CSC1100/CSC1201" wraps in the middle of its last code."""
+    codes = find_codes(upper + lower)
+    return (
+        " " not in upper
+        and len(codes) > 1
+        and codes[-1].start < len(upper) < codes[-1].end
+        and len(codes[0].text) == len(codes[-1].text)
+    )
 
 
 def _starts_with_code(text: str) -> bool:

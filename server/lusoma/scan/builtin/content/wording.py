@@ -74,7 +74,7 @@ _CLEANING_RULES = (
     # A capital I that was read as a bar or a small L: in a numeral, or among capitals.
     (r"(?<=[ -])[|Il]{3}(?=$|[ )])", "III"),
     (r"(?<=[ -])[|Il]{2}(?=$|[ )])", "II"),
-    (r"(?<=[ -])[|l](?=$|[ )])|(?<=-) ?[!\]]$", "I"),
+    (r"(?<=[ -])[|l](?=$|[ )])|(?<=-) ?[!\]](?=$| )", "I"),
     (r"(?<=[A-Z])l(?=[A-Z]*\b)|\bl(?=o?[A-Z]+\b)", "I"),
     (r"\b0(?=[a-z]{3})", "O"),
     (r"(?<=[A-Z]{2})O(?=\d\b)", "0"),

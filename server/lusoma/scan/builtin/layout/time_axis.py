@@ -32,7 +32,7 @@ MIN_GRID_LINE_COVERAGE = 0.45
 BORDER_SHARE = 0.25
 # An edge inside a slot is rounded to the first of these steps, in minutes, that is near enough.
 ROUNDING_STEPS = (30, 15, 10, 5)
-ROUNDING_TOLERANCE = 5
+MAX_ROUNDING_ERROR = 5
 
 
 @dataclass(frozen=True)
@@ -78,8 +78,10 @@ class TimeAxis:
         if share > 1 - self.snap_share:
             return slot.time.end
         minutes = slot.time.start + share * slot.time.duration
+        uncertainty = self.border_width * slot.time.duration / slot.span.length
+        tolerance = min(max(uncertainty, min(ROUNDING_STEPS) / 2), MAX_ROUNDING_ERROR)
         options = (step * round(minutes / step) for step in ROUNDING_STEPS)
-        return next(option for option in options if abs(option - minutes) <= ROUNDING_TOLERANCE)
+        return next(option for option in options if abs(option - minutes) <= tolerance)
 
 
 def build_time_axis(

@@ -96,7 +96,7 @@ def _find_bare_hours(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]
     return [
         [TimeLabel([replace(line, alternatives=(f"{line.text}:00",))]) for line in run]
         for run in runs
-        if re.match(r"(0?[6-9] )+10 11 12 \d", " ".join(line.text for line in run))
+        if re.match(r"(\d+ ){1,4}10 11 12 \d", " ".join(line.text for line in run))
     ]
 
 
@@ -166,7 +166,7 @@ def _pair_ends(sheet: Sheet, labels: Sequence[TimeLabel]) -> list[TimeLabel]:
             is_nearest = 1.3 * gaps[index] < max(gaps[max(0, index - 1) : index + 2])
             is_open = re.search(r"(?i)([-–—]|to)$", label.readings[0])
             is_close = gaps[index] < MAX_LABEL_LINE_GAP * sheet.line_height
-            is_pair = len(cellmates) == 2 or is_open or (is_nearest and is_close)
+            is_pair = is_open or (is_close and (len(cellmates) == 2 or is_nearest))
             if following in cellmates and is_pair and len(label.lines) == 1:
                 label = TimeLabel(label.lines + following.lines)
                 index += 1

@@ -21,8 +21,10 @@ _INITIAL_PATTERN = re.compile("|".join(_INITIALS))
 def parse_weekday(word: str) -> int | None:
     """Return the weekday that `word` names, abbreviates or nearly spells."""
     letters = re.sub(r"[^a-z]", "", word.lower())
+    # "we" and "th" are no days without a capital.
+    min_length = 3 if word.islower() else 2
     for weekday, name in enumerate(DAY_NAMES, start=1):
-        if len(letters) > 1 and name.startswith(letters):
+        if len(letters) >= min_length and name.startswith(letters):
             return weekday
     if len(letters) < MIN_FUZZY_LENGTH or letters in ("today", "study", "month"):
         return None
