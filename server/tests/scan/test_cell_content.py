@@ -98,6 +98,18 @@ def test_a_name_that_resembles_a_break_is_a_class():
     assert list_labels(read_courses("Integral Calculus")) == ["Integral Calculus"]
 
 
+def test_legend_splits_electives():
+    notes = ["ML - Machine Learning", "CV - Computer Vision"]
+
+    assert list_labels(read_courses("ML/CV", notes=notes)) == ["ML", "CV"]
+
+
+def test_initials_after_most_names_are_lecturers():
+    course = read_courses("Maths KP", "Physics DN", "English GA", "Maths DM")[0]
+
+    assert (course.label, course.lecturer) == ("Maths", "KP")
+
+
 def test_legend_names_an_abbreviation():
     assert read_courses("OS", notes=["OS - Operating Systems"])[0].name == "Operating Systems"
 

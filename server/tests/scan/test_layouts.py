@@ -127,6 +127,18 @@ def test_keeps_touching_slots_in_different_rooms_apart():
     assert read_slots(rows) == ["1 08:00-09:00 CSC1100", "1 09:00-10:00 CSC1100"]
 
 
+def test_keeps_touching_slots_of_different_groups_apart():
+    rows = [TIME_HEADER, ["Mon", "CSC1100 (GR 1)", "CSC1100 (GR 2)", ""], ["Tue", "", "", ""]]
+
+    assert read_slots(rows) == ["1 08:00-09:00 CSC1100", "1 09:00-10:00 CSC1100"]
+
+
+def test_a_lecturer_in_a_cell_of_its_own_is_no_class():
+    rows = [TIME_HEADER, ["Mon", "Physics", "Biology", ""], [MERGE_UP, "JOK", "MAT", ""]]
+
+    assert read_slots(rows) == ["1 08:00-09:00 Physics", "1 09:00-10:00 Biology"]
+
+
 def test_a_break_divides_a_class():
     rows = [TIME_HEADER, ["Mon", "CSC1100", "Tea Break", "CSC1100"], ["Tue", "", "", ""]]
 

@@ -11,6 +11,7 @@ from lusoma.scan.builtin.content.meetings import (
     discard_noise,
     merge_touching,
     split_electives,
+    split_initials,
 )
 from lusoma.scan.builtin.content.phrases import split_phrases
 from lusoma.scan.builtin.content.spelling import unify_labels
@@ -31,6 +32,7 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
     )
     placed_lines = {line for placement in placements for line in placement.cell.lines}
     legend = read_legend(sheet, [line for line in sheet.lines if line not in placed_lines])
+    meetings = split_electives(meetings, legend.courses)
     return merge_touching(
         [replace(meeting, course=legend.complete_course(meeting.course)) for meeting in meetings]
     )
@@ -54,4 +56,4 @@ def _read_meetings(placements: list[Placement]) -> list[Meeting]:
     meetings = [
         replace(item, course=course) for item, course in zip(meetings, courses, strict=True)
     ]
-    return split_electives(discard_noise(meetings))
+    return split_initials(discard_noise(meetings))

@@ -10,7 +10,7 @@ _NON_COURSE_PATTERN = re.compile(
 )
 _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
-    (?P<prefix>(?:[A-Z]?\d{1,2})?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
+    (?P<prefix>(?:[A-Z]?\d{1,2}|\d{3,4}(?=[A-Z]{2}))?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
     (?P<separator>\ ?[-–_=]\ ?|\ |)
     (?P<number>\d\d[A-HJ-NP-R]\d\d
         |\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}  # Misread digits

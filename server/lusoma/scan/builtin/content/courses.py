@@ -15,7 +15,7 @@ from lusoma.scan.builtin.content.titles import (
     resembles_person,
     select_title,
 )
-from lusoma.scan.builtin.content.wording import Role, clean_text, is_break
+from lusoma.scan.builtin.content.wording import Role, clean_text, find_group_number, is_break
 from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.layout.placement import ColumnKind
 
@@ -30,6 +30,8 @@ class Course:
     # Tesseract's confidence in the label.
     confidence: float = 100
     is_room_reliable: bool = True
+    # The number of the student group that attends.
+    group: str | None = None
 
 
 def parse_courses(phrases: list[Phrase], cell: Box) -> list[Course]:
@@ -70,7 +72,8 @@ def _find_uncoded_starts(phrases: list[Phrase]) -> list[int]:
         for index, phrase in enumerate(phrases)
         if phrase.role is Role.TEXT
         and re.search(
-            rf"(^|[/,;)]) ?{re.escape(phrase.text)}( [A-H]\d)? ?\(", clean_text(phrase.line.text)
+            rf"(^|[/|,;)]) ?{re.escape(phrase.text)}(( [A-H]\d)? ?\(| ?- ?[A-D]\d\b)",
+            clean_text(phrase.line.text),
         )
     ]
     return batches or (annotated if annotated[:1] == [0] else [])
@@ -87,6 +90,8 @@ def _is_cross_listing(phrases: Sequence[Phrase], index: int) -> bool:
 def _parse_course(phrases: list[Phrase], cell: Box) -> Course | None:
     code = next((phrase for phrase in phrases if phrase.role is Role.CODE), None)
     if code is None:
+        if is_break(join_phrases(phrases)):
+            return None
         phrases = _promote_abbreviation(phrases)
     paragraphs = group_paragraphs(phrases, cell.x.length)
     if code:
@@ -108,6 +113,7 @@ def _parse_course(phrases: list[Phrase], cell: Box) -> Course | None:
         name=join_phrases(title) if title and code else None,
         lecturer=_find_lecturer(others),
         room=room.text if room else None,
+        group=find_group_number(join_phrases(phrases)),
         confidence=label[0].confidence,
         is_room_reliable=room is not None and room.line.is_reliable,
     )

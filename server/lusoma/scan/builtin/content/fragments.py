@@ -6,22 +6,24 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from lusoma.scan.builtin.content.codes import find_codes
+from lusoma.scan.builtin.content.wording import is_break
 from lusoma.scan.builtin.geometry import enclose_boxes
 from lusoma.scan.builtin.layout.clock_times import TimeRange
 from lusoma.scan.builtin.layout.placement import Placement
 from lusoma.scan.builtin.layout.sheet import Cell
 
 # When this share of the slots is divided into one-line cells, those cells are fields of a class.
-FIELD_GRID_SHARE = 0.6
+FIELD_GRID_SHARE = 0.55
 
 _DITTO_PATTERN = re.compile(r"\W*(do|(?i:ditto|cont|cont.?d|continued))\W*")
 
 
 def join_fragments(placements: Sequence[Placement]) -> list[Placement]:
-    """Join each cell without a code to the class next to it in the same slot."""
+    """Drop the breaks, and join each cell without a code to the class next to it in its slot."""
     slots: dict[tuple[int, TimeRange], list[Placement]] = defaultdict(list)
     for placement in sorted(placements, key=lambda item: item.cell.box.x.low + item.cell.box.y.low):
-        slots[placement.weekday, placement.time].append(placement)
+        if find_codes(placement.cell.text) or not is_break(placement.cell.text):
+            slots[placement.weekday, placement.time].append(placement)
     divided_count = sum(
         len(slot) > 1 and all(len(item.cell.lines) == 1 for item in slot[1:])
         for slot in slots.values()

@@ -35,9 +35,10 @@ class Legend:
     def complete_course(self, course: Course) -> Course:
         """Fill the fields that `course` lacks, and replace its abbreviation by the code."""
         entry = self.courses.get(fold_lookalikes(course.label))
-        if entry is None:
-            return replace(course, room=course.room or self.room)
         has_code = bool(find_codes(course.label))
+        if entry is None:
+            name = course.name or (None if has_code else course.label)
+            return replace(course, name=name, room=course.room or self.room)
         is_code_reliable = entry.confidence >= RELIABLE_CONFIDENCE and any(
             len(code.number) > 2 for code in find_codes(entry.label)
         )

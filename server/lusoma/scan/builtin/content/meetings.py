@@ -1,7 +1,8 @@
 """Reconciles the classes read from separate cells."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+import re
+from collections import Counter, defaultdict
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 
 from rapidfuzz import fuzz
@@ -22,6 +23,7 @@ MIN_ROOM_SIMILARITY = 40
 CODED_SHEET_SHARE = 0.7
 # Marks such as "***" are read as letters, but with less confidence than this.
 MIN_LABEL_CONFIDENCE = 50
+MIN_SENTENCE_WORD_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -36,6 +38,7 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
     """Drop the labels that come from stray marks rather than from a course."""
     coded_count = sum(bool(find_codes(meeting.course.label)) for meeting in meetings)
     is_coded_sheet = coded_count >= CODED_SHEET_SHARE * len(meetings)
+    counts = Counter(meeting.course.label for meeting in meetings)
     confidences: dict[str, float] = defaultdict(float)
     for course in (meeting.course for meeting in meetings):
         confidences[course.label] = max(confidences[course.label], course.confidence)
@@ -44,9 +47,15 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
         if find_codes(label):
             return True
         is_word = len(label.replace(" ", "")) > 3
+        lower_case_count = sum(map(str.islower, label.split()))
         if is_coded_sheet:
-            is_name = (is_word or label.isupper()) and sum(map(str.islower, label.split())) < 3
-            return is_name and confidences[label] >= RELIABLE_CONFIDENCE
+            is_name = (is_word or label.isupper()) and lower_case_count < 3
+            is_repeated = (
+                counts[label] > 2 and is_word and confidences[label] >= MIN_LABEL_CONFIDENCE
+            )
+            return is_name and (is_repeated or confidences[label] >= RELIABLE_CONFIDENCE)
+        if lower_case_count >= MIN_SENTENCE_WORD_COUNT:
+            return False
         if is_word:
             return confidences[label] >= MIN_LABEL_CONFIDENCE or (
                 " " in label and label[0].isupper()
@@ -58,13 +67,31 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
     return [meeting for meeting in meetings if is_course(meeting.course.label)]
 
 
-def split_electives(meetings: Sequence[Meeting]) -> list[Meeting]:
-    """Split a label such as "AI/ML" when each part is a course elsewhere on the sheet."""
-    labels = {meeting.course.label for meeting in meetings}
+def split_initials(meetings: Sequence[Meeting]) -> list[Meeting]:
+    """Take the lecturer out of labels such as "Maths KP", when most of the sheet has that form."""
+    matches = [
+        re.fullmatch(r"(.*[a-z]) (?!LAB)([A-Z]{2,3})", item.course.label) for item in meetings
+    ]
+    if (
+        2 * sum(map(bool, matches)) <= len(matches)
+        or len({match[0] for match in matches if match}) < 4
+    ):
+        return list(meetings)
+    return [
+        replace(meeting, course=replace(meeting.course, label=match[1], lecturer=match[2]))
+        if match
+        else meeting
+        for meeting, match in zip(meetings, matches, strict=True)
+    ]
+
+
+def split_electives(meetings: Sequence[Meeting], legend_keys: Collection[str]) -> list[Meeting]:
+    """Split a label such as "AI/ML" when each part is a course in another cell or in the legend."""
+    keys = {*legend_keys, *(fold_lookalikes(meeting.course.label) for meeting in meetings)}
     result = []
     for meeting in meetings:
         parts = [part.strip() for part in meeting.course.label.split("/")]
-        if len(parts) > 1 and labels.issuperset(parts):
+        if len(parts) > 1 and keys.issuperset(map(fold_lookalikes, parts)):
             result += [replace(meeting, course=Course(part)) for part in parts]
         else:
             result.append(meeting)
@@ -102,6 +129,8 @@ def _merge_once(meetings: Sequence[Meeting]) -> list[Meeting]:
 def _is_same_class(earlier: Meeting, later: Meeting) -> bool:
     first, second = earlier.course, later.course
     if (earlier.weekday, first.label) != (later.weekday, second.label):
+        return False
+    if first.group and second.group and first.group != second.group:
         return False
     if first.room and second.room:
         similarity = fuzz.ratio(fold_lookalikes(first.room), fold_lookalikes(second.room))

@@ -36,6 +36,7 @@ _BATCH_PATTERN = re.compile(
     r"(?:^|(?<=[ /,]))((?:(?i:div|batch)[- ])?[A-HS](?:\d|[Il](?=[-:] ?\w{2})) ?[-:] ?)"
     r"(?=[A-Za-z]{2})"
 )
+_TRAILING_BATCH_PATTERN = re.compile(r"(?<=[Ll][Aa][Bb]) ?- ?([A-D][1-4Il])(?: ?[|/,]|$)")
 _STRAY_MARK_PATTERN = re.compile(r"\W*(?:[a-z]{1,2}|[A-Z])\W*")
 _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 
@@ -43,7 +44,7 @@ _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 def split_phrases(lines: Sequence[TextLine]) -> list[Phrase]:
     phrases = []
     for text, line in _join_continued_lines(lines):
-        text = extract_time_range(text)[1]
+        text = _TRAILING_BATCH_PATTERN.sub(r" (\1)/", extract_time_range(text)[1])
         position = 0
         for code in find_codes(text):
             before = text[position : code.start]

@@ -29,7 +29,7 @@ _ONLINE = r"(?i:online|virtual|zoom)\s?\d*"
 _BREAK_PATTERN = re.compile(
     r"""(\w+\W+){0,3} (break|lunch|recess) (\W+\w+){0,3}
     | (\w+\W+)? interval
-    | (free|off|holiday|nil|none|n/?a|tb[ad]|empty|vacant|tea|weekend|day\ off)
+    | (free|off|holiday|nil|none|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
       (\ ?(slot|period|day|hour|time))?
     | .* \b (no|don.?t\ have) \ (class|lecture) .*
     | end\ of\ .*""",
@@ -120,6 +120,11 @@ def split_fields(text: str) -> list[str]:
         position = lecturer.start() if lecturer else 0
         fields += [part[:position], part[position:]]
     return list(filter(clean_text, fields))
+
+
+def find_group_number(text: str) -> str | None:
+    match = re.search(r"\b(?:(?i:group|grp|batch)|GR?)[ .-]*(\d)\b", text)
+    return match[1] if match else None
 
 
 def introduces_room(text: str) -> bool:

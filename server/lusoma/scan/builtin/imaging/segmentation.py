@@ -61,11 +61,14 @@ def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height:
     )
     is_horizontal_bar = (widths > 2 * glyph_height) & (heights < MIN_WORD_PIXELS)
     is_vertical_bar = (heights > 1.7 * glyph_height) & (heights > 10 * widths)
+    is_gutter = (
+        (heights > 2.5 * glyph_height) & (heights > 3 * widths) & (areas > 0.75 * widths * heights)
+    )
     is_frame = (heights > 2 * glyph_height) & (areas < 0.12 * widths * heights)
     is_glyph = (
         (heights < MAX_GLYPH_HEIGHT * glyph_height)
         & (areas > 2)
-        & ~(is_fragment | is_horizontal_bar | is_vertical_bar | is_frame)
+        & ~(is_fragment | is_horizontal_bar | is_vertical_bar | is_gutter | is_frame)
     )
     return components.draw_mask(is_glyph)
 

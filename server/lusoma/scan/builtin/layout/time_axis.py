@@ -97,7 +97,7 @@ def build_time_axis(
     else:
         spans = [box.get_span(direction) for box in boxes]
         ticks = _find_ticks(sheet, spans, direction, body) or [band.low for band in bands]
-        slots, snap_share = _connect_ticks(ticks, fit_starts(readings)), CALENDAR_SNAP_SHARE
+        slots, snap_share = _connect_ticks(ticks, fit_starts(readings), bands), CALENDAR_SNAP_SHARE
     slots = [slot for slot in slots if slot.span.length > 0 and slot.time.duration > 0]
     return (
         TimeAxis(enclose_boxes(boxes), slots, snap_share, BORDER_SHARE * sheet.line_height)
@@ -153,13 +153,21 @@ def _align_ticks(labels: list[Span], coverage: NDArray[np.float64], pitch: float
     return [label.center + offset for label in labels]
 
 
-def _connect_ticks(ticks: list[int], starts: list[int]) -> list[Slot]:
+def _connect_ticks(ticks: list[int], starts: list[int], bands: list[Span]) -> list[Slot]:
+    """Return slots that each end where the next one starts, or at an unlabelled break."""
     if len(starts) < 2:
         return []
-    ticks = [*ticks, 2 * ticks[-1] - ticks[-2]]
     step = median_low(second - first for first, second in pairwise(starts))
-    starts = [*starts, min(starts[-1] + step, MIDNIGHT - 1)]
-    return [
-        Slot(Span(*positions), TimeRange(*times))
-        for positions, times in zip(pairwise(ticks), pairwise(starts), strict=True)
-    ]
+    pitch = median_low(second - first for first, second in pairwise(ticks))
+    highs, ends = [*ticks[1:], ticks[-1] + pitch], [*starts[1:], MIDNIGHT]
+    slots = []
+    for low, high, start, end, band in zip(ticks, highs, starts, ends, bands, strict=True):
+        is_followed_by_break = (
+            end - start > step and low + 0.6 * pitch < band.high < high - 0.15 * pitch
+        )
+        if is_followed_by_break or end == MIDNIGHT:
+            end = min(start + step, MIDNIGHT - 1)
+        slots.append(
+            Slot(Span(low, band.high if is_followed_by_break else high), TimeRange(start, end))
+        )
+    return slots

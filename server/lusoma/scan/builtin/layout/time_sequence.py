@@ -30,7 +30,8 @@ from lusoma.scan.builtin.layout.clock_times import (
 # On an axis whose readings mostly disagree, regularity counts for more than any digit.
 MAX_DIGIT_COST = 2.4
 MIN_DIGIT_COST = 0.4
-EARLY_START_COST = 1.0
+UNUSUAL_HOUR_COST = 1.0
+USUAL_END = 22 * MINUTES_PER_HOUR
 IRREGULARITY_COST = 0.7
 OVERLAP_COST = 12.0
 # Per hour by which a gap or a duration is implausibly long; it decides between am and pm.
@@ -129,7 +130,7 @@ def _find_cheapest_path(
                 (cost + (compute_transition_cost(path[-1], option) if path else 0), path)
                 for cost, path in paths
             )
-            cost += EARLY_START_COST * (option.start < USUAL_START)
+            cost += UNUSUAL_HOUR_COST * (option.start < USUAL_START or option.end > USUAL_END)
             cost += digit_cost * _count_corrections(readings, option)
             cost += _compute_deviation_cost(option.duration, duration)
             cost += 0 if option in likely[index] else UNREAD_COST
