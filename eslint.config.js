@@ -33,6 +33,11 @@ module.exports = defineConfig([
     }
   },
   {
+    // Playwright requires a fixture's first parameter to be a destructuring pattern.
+    files: ['e2e/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] }
+  },
+  {
     // Declaration merging needs interfaces.
     files: ['**/*.d.ts'],
     rules: {

@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { SAMPLE_NOW } from './sampleStudent';
 
@@ -16,6 +17,18 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
+
+// The presets lack these native modules, which exist only on Android.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {}
+});
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {}
+});
 
 beforeEach(() => {
   jest.useFakeTimers({ now: SAMPLE_NOW, doNotFake: ['nextTick', 'queueMicrotask'] });

@@ -13,6 +13,13 @@ export function MessageList({ isOffline }: Props) {
   const { t } = useTranslation();
   const { messages, isWaiting, failure, retryQuestion } = useChat();
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const contentHeightRef = useRef(0);
+
+  // `scrollToEnd` leaves out the list's padding and gaps.
+  function scrollToBottom(contentHeight: number) {
+    contentHeightRef.current = contentHeight;
+    listRef.current?.scrollToOffset({ offset: contentHeight, animated: false });
+  }
 
   function renderStatus() {
     if (isOffline)
@@ -35,8 +42,8 @@ export function MessageList({ isOffline }: Props) {
       data={messages}
       renderItem={({ item }) => <ChatBubble author={item.role} text={item.text} />}
       ListFooterComponent={renderStatus()}
-      onContentSizeChange={(_, height) => listRef.current?.scrollToOffset({ offset: height })}
-      onLayout={() => listRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={(_, height) => scrollToBottom(height)}
+      onLayout={() => scrollToBottom(contentHeightRef.current)}
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={screenStyles.content}
     />

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   track: {
     height: 8,
     marginTop: spacing.md,
+    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: fixedColors.heroTrack
   },

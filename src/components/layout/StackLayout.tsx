@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../store/ThemeProvider';
 import { spacing } from '../../theme/tokens';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
-import { SplitRow } from '../ui/SplitRow';
 import { Typography } from '../ui/Typography';
 import { Screen } from './Screen';
 
@@ -30,15 +29,14 @@ export function StackLayout({ title, action, children }: Props) {
           label={t('common.back')}
           onPress={navigation.goBack}
         />
-        <Column fill>
-          <SplitRow trailing={action}>
-            {title ? (
-              <Typography variant='subheading' role='heading'>
-                {title}
-              </Typography>
-            ) : null}
-          </SplitRow>
-        </Column>
+        <Row fill wrap justify='space-between'>
+          {title ? (
+            <Typography variant='subheading' role='heading'>
+              {title}
+            </Typography>
+          ) : null}
+          {action}
+        </Row>
       </Row>
       {children}
     </Screen>

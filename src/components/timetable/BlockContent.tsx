@@ -99,7 +99,7 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
       <View style={[styles.bar, { backgroundColor: hue.solid }]} />
       <Column fill gap='xxs'>
         <Typography
-          variant='rowTitle'
+          variant={isNarrow ? 'label' : 'rowTitle'}
           color={hue.text}
           isStruck={isCancelled}
           numberOfLines={lineCount}
@@ -127,7 +127,11 @@ export function DayBlockContent({ occurrence, text, hue, isNarrow }: Props) {
           </DetailRow>
         )}
       </Column>
-      {hasOverlap && <Icon name='triangleAlert' size={16} color={hue.text} />}
+      {hasOverlap && (
+        <View style={[styles.badge, { backgroundColor: hue.fill }]}>
+          <Icon name='triangleAlert' size={14} color={hue.text} />
+        </View>
+      )}
     </Row>
   );
 }
@@ -146,5 +150,12 @@ const styles = StyleSheet.create({
   day: { padding: spacing.sm + spacing.xxs },
   shortDay: { paddingVertical: spacing.xs },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: radii.pill },
+  badge: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill
+  },
   line: { flexShrink: 0 }
 });

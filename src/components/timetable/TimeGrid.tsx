@@ -64,6 +64,7 @@ export function TimeGrid({ mode, dates, occurrences, focus, onSwipe }: Props) {
                 variant='caption'
                 isMuted
                 isCentered
+                isFitted
                 isTabular
                 maxFontSizeMultiplier={isWeek ? WEEK_GRID_MAX_FONT_SCALE : undefined}
                 style={{ width: gutterWidth }}

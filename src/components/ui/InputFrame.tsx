@@ -38,6 +38,6 @@ export function InputValue({ text, isPlaceholder }: { text: string; isPlaceholde
 
 const styles = StyleSheet.create({
   frame: { minHeight: minHeights.input, borderWidth: 1, borderRadius: radii.card },
-  withIcon: { paddingRight: spacing.md },
-  value: { flex: 1, paddingLeft: spacing.md + spacing.xxs, paddingVertical: spacing.sm }
+  withIcon: { paddingRight: spacing.sm },
+  value: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm }
 });

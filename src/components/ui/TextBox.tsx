@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
-    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     outlineStyle: 'solid',
     outlineWidth: 0
