@@ -14,7 +14,9 @@ def list_labels(courses):
     return [course.label for course in courses]
 
 
-@pytest.mark.parametrize("code", ["CSC1100", "BSE 4202", "BPCD1102", "CS 101", "CC323L", "19AI414"])
+@pytest.mark.parametrize(
+    "code", ["CSC1100", "BSE 4202", "BPCD1102", "CS 101", "CC323L", "19AI414", "CS F241"]
+)
 def test_finds_a_course_code(code):
     assert [match.text for match in find_codes(f"{code} Introduction")] == [code]
 
@@ -34,6 +36,7 @@ def test_a_room_or_a_section_is_no_code(text):
     [
         "SE-4\nBSE 4202 Software Security\nLLT 6A\nDenis Mugarwe",
         "SE-4\nBSE 4202 Software Security\n(Denis Mugarwe)\nLLT 6A",
+        "BSE 4202\nSoftware Security | Denis Mugarwe\nLLT 6A",
         "Denis Mugarwe\nBSE 4202: Software Security\nVenue: LLT 6A",
     ],
 )

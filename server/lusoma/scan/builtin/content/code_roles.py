@@ -9,7 +9,7 @@ from rapidfuzz import fuzz
 
 from lusoma.scan.builtin.content.codes import Code
 from lusoma.scan.builtin.content.phrases import Phrase
-from lusoma.scan.builtin.content.titles import is_emphasized
+from lusoma.scan.builtin.content.titles import LARGER_TYPE_RATIO, is_emphasized
 from lusoma.scan.builtin.content.wording import Role
 
 # Two readings of one title are at least this similar, and two of a short group name nearly so.
@@ -17,8 +17,6 @@ MIN_TITLE_SIMILARITY = 70
 MIN_GROUP_SIMILARITY = 55
 # When fewer cells than this have a code, the sheet names its courses, and a code is a room.
 MIN_CODED_SHARE = 0.3
-# Descenders alone make a line about 1.3 times as tall as a line of capitals.
-LARGER_TYPE_RATIO = 1.6
 
 
 def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:

@@ -12,7 +12,7 @@ _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
     (?P<prefix>(?:[A-Z]?\d{1,2}|\d{3,4}(?=[A-Z]{2}))?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
     (?P<separator>\ ?[-–_=]\ ?|\ |)
-    (?P<number>\d\d[A-HJ-NP-R]\d\d
+    (?P<number>\d\d[A-HJ-NP-R]\d\d|(?<=[A-Z]\ )[A-H]\d{3}(?=\ [A-Za-z]{3})  # With a letter
         |\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}  # Misread digits
         |\d\d)
     (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|[-.]\d{3}(?![\d:.])|)

@@ -14,6 +14,8 @@ Paragraph = list[Phrase]
 
 # Strokes that are wider by this factor are bold or larger type.
 EMPHASIS_RATIO = 1.16
+# Descenders alone make a line about 1.3 times as tall as a line of capitals.
+LARGER_TYPE_RATIO = 1.5
 # Thick strokes that are read with less confidence are an icon or a watermark.
 MIN_EMPHASIS_CONFIDENCE = 60
 # Lines of one field are at most this far apart: in line heights, and in the cell's closest spacing.
@@ -123,12 +125,13 @@ def _is_next_line(upper: Box, lower: Box, max_pitch: float) -> bool:
 def _is_continuation(paragraph: Paragraph, phrase: Phrase, cell_width: int) -> bool:
     role, previous = paragraph[0].role, paragraph[-1]
     if role is Role.TEXT and _CONTINUATION_PATTERN.match(phrase.line.text):
-        return not (previous.text.isupper() and len(phrase.text) < 3 and phrase.text.islower())
+        return not (previous.text.isupper() and phrase.text.islower())
     if role not in (Role.TEXT, Role.LECTURER) or phrase.role is not Role.TEXT:
         return False
     if _OPEN_ENDING_PATTERN.search(previous.line.text):
         return True
-    if is_emphasized(phrase, previous) or is_emphasized(previous, phrase):
+    is_larger = phrase.line.box.y.length > LARGER_TYPE_RATIO * previous.line.box.y.length
+    if is_larger or is_emphasized(phrase, previous) or is_emphasized(previous, phrase):
         return False
     if _INITIALS_PATTERN.fullmatch(phrase.text) or previous.text.isupper() != phrase.text.isupper():
         return False

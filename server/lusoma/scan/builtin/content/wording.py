@@ -110,15 +110,17 @@ def classify_text(text: str) -> Role:
 
 
 def split_fields(text: str) -> list[str]:
-    """Split one line before its room and before its lecturer."""
+    """Split one line at its bars, before its room and before its lecturer."""
     fields = []
     parts = _ROOM_BOUNDARY_PATTERN.split(text.strip(), maxsplit=1)
     # "Gates Hall 114" and "SST2-703" are one room each.
     is_one_room = introduces_room(parts[0]) or re.fullmatch(r" ?\w+\d-\w+", text)
     for part in [text] if is_one_room else parts:
-        lecturer = _LECTURER_PATTERN.search(part)
-        position = lecturer.start() if lecturer else 0
-        fields += [part[:position], part[position:]]
+        # A bar before "Lab" or a bracket is a misread numeral, as in "Physics I (Lab)".
+        for field in re.split(r" \| (?=\w)(?!(?i:lab))", part):
+            lecturer = _LECTURER_PATTERN.search(field)
+            position = lecturer.start() if lecturer else 0
+            fields += [field[:position], field[position:]]
     return list(filter(clean_text, fields))
 
 
