@@ -60,7 +60,7 @@ async def read_page(database: Database, *, caller: Caller, since: int) -> Change
     has_more = len(rows) > PAGE_SIZE
     last_revision = page_rows[-1].revision if page_rows else since
     return ChangePage(
-        changes=[row.change for row in page_rows],
+        changes=[change for _, change in page_rows],
         cursor=last_revision if has_more else max(last_revision, caller.revision),
         has_more=has_more,
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lusoma.auth.models import User
@@ -28,7 +28,6 @@ _LOCK_USER = (
     .where(User.id == bindparam("user_id"), User.deletion_requested_at.is_(None))
     .with_for_update(key_share=True)
 )
-_UPDATE_USER = update(User).where(User.id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -64,23 +63,16 @@ async def apply_batch(
         if write.id not in receipts and write.id not in new_outcomes:
             new_outcomes[write.id] = resolver.resolve_write(write)
 
-    await storage.store_receipts(connection, user_id=user_id, outcomes=new_outcomes, now=now)
-    if resolver.changes:
-        await storage.store_changes(
-            connection,
-            user_id=user_id,
-            changes=resolver.changes,
-            previous_states=states,
-            first_revision=user.revision + 1,
-        )
-        await connection.execute(
-            _UPDATE_USER,
-            {
-                "user_id": user_id,
-                "revision": user.revision + len(resolver.changes),
-                "record_count": resolver.record_count,
-            },
-        )
+    await storage.store_batch(
+        connection,
+        user_id=user_id,
+        outcomes=new_outcomes,
+        changes=resolver.changes,
+        previous_states=states,
+        previous_revision=user.revision,
+        record_count=resolver.record_count,
+        now=now,
+    )
     return BatchResult(
         outcomes=receipts | new_outcomes, states=resolver.states, has_changes=bool(resolver.changes)
     )

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Insert,
     Select,
     Text,
+    Update,
     Uuid,
     any_,
     bindparam,
@@ -25,10 +26,12 @@ from sqlalchemy import (
     true,
     tuple_,
     union_all,
+    update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from lusoma.auth.models import User
 from lusoma.schemas import to_camel_case
 from lusoma.sync.change_json import build_delete_json, build_upsert_json, quote_constant
 from lusoma.sync.models import SemesterRecordRow, TombstoneRow, UserRow, WriteReceiptRow
@@ -76,12 +79,11 @@ _SELECT_RECEIPTS = select(
 ).where(WriteReceiptRow.user_id == _USER_ID, WriteReceiptRow.id == any_(_IDS))
 
 
-@cache
 def _build_upsert(model: type[UserRow]) -> Insert:
-    """Build a statement that upserts `rows`, a JSON array of objects with camelCase keys."""
+    """Build an upsert whose parameter, named after the table, is a JSON array of camelCase rows."""
     columns = [item for item in model.__table__.c if item.name != "user_id"]
     rows = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        func.json_to_recordset(cast(bindparam(model.__tablename__, type_=Text), JSON))
         .table_valued(*(column(to_camel_case(item.name), item.type) for item in columns))
         .render_derived(with_types=True)
     )
@@ -90,6 +92,13 @@ def _build_upsert(model: type[UserRow]) -> Insert:
         index_elements=list(model.__table__.primary_key),
         set_={item.name: statement.excluded[item.name] for item in columns if not item.primary_key},
     )
+
+
+@cache
+def _build_batch_update(models: frozenset[type[UserRow]]) -> Update:
+    """Build one statement, so one round trip, that upserts into `models` and updates the user."""
+    upserts = [_build_upsert(model).cte() for model in models]
+    return update(User).where(User.id == _USER_ID).add_cte(*upserts)
 
 
 _MODELS = {entity.name: entity.model for entity in ENTITIES}
@@ -117,30 +126,27 @@ async def load_receipts(
     return {row.id: Outcome(row.status, row.error_code) for row in rows}
 
 
-async def store_receipts(
-    connection: AsyncConnection, *, user_id: UUID, outcomes: Mapping[UUID, Outcome], now: datetime
-) -> None:
-    rows = [
-        {"id": write_id, "status": status, "errorCode": error_code, "createdAt": now}
-        for write_id, (status, error_code) in outcomes.items()
-    ]
-    await _upsert_rows(connection, WriteReceiptRow, user_id, rows)
-
-
-async def store_changes(
+async def store_batch(
     connection: AsyncConnection,
     *,
     user_id: UUID,
+    outcomes: Mapping[UUID, Outcome],
     changes: Mapping[RecordKey, BaseChange],
     previous_states: Mapping[RecordKey, RecordState],
-    first_revision: int,
+    previous_revision: int,
+    record_count: int,
+    now: datetime,
 ) -> None:
-    """Store each change in its entity's table or as a tombstone, and remove its counterpart."""
-    rows_by_model: dict[type[UserRow], list[dict[str, Any]]] = {}
+    """Store the receipts, the user's counters, and each change as a record or as a tombstone."""
+    receipts = [
+        {"id": write_id, "status": status, "errorCode": error_code, "createdAt": now}
+        for write_id, (status, error_code) in outcomes.items()
+    ]
+    rows_by_model: dict[type[UserRow], list[dict[str, Any]]] = {WriteReceiptRow: receipts}
     deleted_ids_by_model: dict[type[UserRow], list[UUID]] = {}
     restored_keys: list[RecordKey] = []
 
-    for revision, (key, change) in enumerate(changes.items(), start=first_revision):
+    for revision, (key, change) in enumerate(changes.items(), start=previous_revision + 1):
         row = {**change.payload.model_dump(), "entity": key.entity, "revision": revision}
         if change.op == "delete":
             rows_by_model.setdefault(TombstoneRow, []).append(row)
@@ -150,8 +156,17 @@ async def store_changes(
             if key in previous_states and not previous_states[key].is_live:
                 restored_keys.append(key)
 
-    for model, rows in rows_by_model.items():
-        await _upsert_rows(connection, model, user_id, rows)
+    await connection.execute(
+        _build_batch_update(frozenset(rows_by_model)),
+        {
+            "owner_id": user_id,
+            "revision": previous_revision + len(changes),
+            "record_count": record_count,
+            **{
+                model.__tablename__: to_json(rows).decode() for model, rows in rows_by_model.items()
+            },
+        },
+    )
     for model, ids in deleted_ids_by_model.items():
         await connection.execute(delete(model).where(model.user_id == user_id, model.id.in_(ids)))
     if restored_keys:
@@ -161,11 +176,3 @@ async def store_changes(
                 tuple_(TombstoneRow.entity, TombstoneRow.id).in_(restored_keys),
             )
         )
-
-
-async def _upsert_rows(
-    connection: AsyncConnection, model: type[UserRow], user_id: UUID, rows: list[dict[str, Any]]
-) -> None:
-    await connection.execute(
-        _build_upsert(model), {"owner_id": user_id, "rows": to_json(rows).decode()}
-    )

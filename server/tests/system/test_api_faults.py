@@ -16,7 +16,7 @@ COUNT_BLOCKED_STATEMENTS = text("SELECT count(*) FROM pg_locks WHERE NOT granted
 
 @asynccontextmanager
 async def block_push(engine, device, writes):
-    """Yield the task of a push that has stored its semester and waits to store its exam."""
+    """Yield the task of a push that has locked its user and waits to store an exam."""
     with engine.begin() as connection:
         connection.execute(text("LOCK TABLE exams IN SHARE MODE"))
         push = asyncio.create_task(device.post("/sync", json={"writes": writes}))
