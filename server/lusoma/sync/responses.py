@@ -18,7 +18,7 @@ from lusoma.sync.schemas import InvalidWrite, ValidWrite
 
 def build_pull_response(page: ChangePage, *, now: datetime) -> Response:
     return _build_json_response(
-        f'{{"changes":[{",".join(page.changes)}],"cursor":{page.cursor},'
+        f'{{"changes":[{page.changes_json}],"cursor":{page.cursor},'
         f'"hasMore":{json.dumps(page.has_more)},"serverTime":"{format_instant(now)}"}}'
     )
 

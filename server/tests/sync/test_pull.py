@@ -34,6 +34,14 @@ async def test_page_ends_at_its_last_revision(device, monkeypatch):
     assert (len(page["changes"]), page["cursor"], page["hasMore"]) == (2, 2, True)
 
 
+async def test_full_last_page_has_no_more(device, class_write, monkeypatch):
+    monkeypatch.setattr(pull, "PAGE_SIZE", 2)
+
+    page = await device.pull_page()
+
+    assert (len(page["changes"]), page["hasMore"]) == (2, False)
+
+
 async def test_cursor_ahead_of_the_database_restarts_the_pull(device, class_write):
     page = await device.pull_page(since=500)
 
