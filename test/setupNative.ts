@@ -30,6 +30,9 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {}
 });
 
+// The presets imitate Expo Go. A store build has no such module.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 beforeEach(() => {
   jest.useFakeTimers({ now: SAMPLE_NOW, doNotFake: ['nextTick', 'queueMicrotask'] });
 });
