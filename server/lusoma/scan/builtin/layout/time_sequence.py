@@ -30,6 +30,7 @@ from lusoma.scan.builtin.layout.clock_times import (
 # On an axis whose readings mostly disagree, regularity counts for more than any digit.
 MAX_DIGIT_COST = 2.4
 MIN_DIGIT_COST = 0.4
+# For a slot at dawn or late at night.
 UNUSUAL_HOUR_COST = 1.0
 USUAL_END = 22 * MINUTES_PER_HOUR
 IRREGULARITY_COST = 0.7
@@ -37,6 +38,7 @@ OVERLAP_COST = 12.0
 # Per hour by which a gap or a duration is implausibly long; it decides between am and pm.
 HOUR_COST = 1.0
 PLAUSIBLE_EXCESS_HOURS = 2
+# Breaks a tie in favour of what a label most likely says.
 UNREAD_COST = 0.1
 # Labels this many positions away still propose candidates.
 NEIGHBOUR_RADIUS = 3
