@@ -11,8 +11,6 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
-from lusoma.assistant.factory import create_assistant_model
-from lusoma.scan.factory import create_timetable_reader
 
 from dev.demo_account import DEMO_EMAIL, seed_demo_account
 from dev.services import ServiceUnavailableError, create_temporary_database, prepare_database
@@ -23,8 +21,10 @@ from dev.settings import (
     get_test_redis_url,
 )
 from lusoma.app import create_app
+from lusoma.assistant.factory import create_assistant_model
 from lusoma.clock import get_system_time
 from lusoma.config import Settings
+from lusoma.scan.factory import create_timetable_reader
 
 
 class ConsoleMailer:

@@ -1,4 +1,5 @@
 import secrets
+import threading
 
 import httpx2
 import pytest
@@ -13,6 +14,7 @@ from dev.settings import get_test_redis_url
 from lusoma.app import create_app
 from lusoma.config import Settings
 from tests.api_client import sign_in
+from tests.completion_server import CompletionHandler, CompletionServer
 from tests.fakes import FakeAssistantModel, FakeClock, FakeMailer, FakeTimetableReader
 from tests.rows import delete_all_rows
 
@@ -100,3 +102,11 @@ async def client(app):
 async def device(client, mailer):
     """A signed-in device of `student@example.com`."""
     return await sign_in(client, mailer)
+
+
+@pytest.fixture
+def model_server():
+    with CompletionServer(("127.0.0.1", 0), CompletionHandler) as server:
+        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        yield server
+        server.shutdown()

@@ -1,6 +1,4 @@
 import json
-import threading
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 import pytest
 
@@ -8,35 +6,6 @@ from lusoma.assistant import factory
 from tests.assistant.snapshots import build_snapshot
 
 REQUEST = {"question": "Next class?", "snapshot": build_snapshot()}
-
-
-class CompletionHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        self.server.last_path = self.path
-        self.server.last_headers = self.headers
-        self.server.last_body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        if self.server.is_unresponsive:
-            # Returns when the client closes the connection.
-            self.rfile.read()
-            return
-        self.send_response(self.server.status_code)
-        self.end_headers()
-        completion = {"choices": [{"message": {"content": self.server.reply}}]}
-        self.wfile.write(json.dumps(completion).encode())
-
-
-class CompletionServer(ThreadingHTTPServer):
-    reply = "ACC2101 at 14:00."
-    status_code = 200
-    is_unresponsive = False
-
-
-@pytest.fixture
-def model_server():
-    with CompletionServer(("127.0.0.1", 0), CompletionHandler) as server:
-        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        yield server
-        server.shutdown()
 
 
 @pytest.fixture

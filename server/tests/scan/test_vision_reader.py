@@ -3,7 +3,6 @@ import json
 import pytest
 
 from lusoma.scan.factory import create_timetable_reader
-from tests.assistant import test_chat_model
 from tests.scan.uploads import BLANK_IMAGE, encode_image, upload_image
 
 ROW = {
@@ -15,8 +14,6 @@ ROW = {
     "start": "08:00",
     "end": "10:00",
 }
-
-model_server = test_chat_model.model_server
 
 
 @pytest.fixture
