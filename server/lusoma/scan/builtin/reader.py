@@ -4,6 +4,7 @@ import asyncio
 import os
 from concurrent.futures import ThreadPoolExecutor
 
+import cv2
 import numpy as np
 from PIL.Image import Image
 
@@ -24,6 +25,8 @@ MAX_IMAGE_SIDE = 4096
 
 class BuiltInTimetableReader:
     def __init__(self, *, tessdata_directory: str) -> None:
+        # OpenCV's own thread pool adds CPU time to operations this short and saves no wall time.
+        cv2.setNumThreads(0)
         self._executor = ThreadPoolExecutor(MAX_CONCURRENT_SCANS, "scan")
         self._recognizer = TextRecognizer(
             tessdata_directory=tessdata_directory,
