@@ -50,6 +50,11 @@ def test_leaves_a_straight_sheet_unwarped():
     assert np.array_equal(estimate_homography(np.asarray(draw_gray_list())), np.eye(3))
 
 
+@pytest.mark.parametrize("shape", [(600, 800), (1, 1), (1, 4000)])
+def test_leaves_a_blank_image_unwarped(shape):
+    assert np.array_equal(estimate_homography(np.full(shape, 255, np.uint8)), np.eye(3))
+
+
 @pytest.mark.parametrize(("quarter_turns", "expected"), [(0, False), (1, True)])
 def test_detects_sideways_text(quarter_turns, expected):
     gray = np.rot90(np.asarray(draw_gray_list()), quarter_turns)

@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from lusoma.scan.builtin.geometry import Box, Span
+from lusoma.scan.builtin.imaging.concurrency import run_concurrent_steps
 from lusoma.scan.builtin.imaging.ink import binarize_ink
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
@@ -22,12 +23,14 @@ from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.segmentation import (
     LineImage,
     crop_lines,
+    find_glyph_boxes,
     find_line_boxes,
     select_glyphs,
 )
 from lusoma.scan.builtin.imaging.separators import (
     Separators,
     add_edges,
+    find_edge_pixels,
     find_rules,
     remove_underlines,
 )
@@ -62,10 +65,11 @@ class Page:
 def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
     """Straighten, scale, orient and segment the RGB image `color`. None means it has no text."""
     gray = convert_to_gray(color)
-    survey = survey_text(gray)
+    survey, homography = run_concurrent_steps(
+        lambda: survey_text(gray), lambda: estimate_homography(gray)
+    )
     if survey is None:
         return None
-    homography = estimate_homography(gray)
     best_confidence, best_page = float(MIN_TEXT_CONFIDENCE), None
     for is_sideways in (survey.is_sideways, not survey.is_sideways):
         source_height = survey.glyph_width if is_sideways else survey.glyph_height
@@ -87,19 +91,28 @@ def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
 
 def segment_page(color: Pixels, glyph_height: float) -> Page:
     gray = convert_to_gray(color)
-    backgrounds = estimate_backgrounds(gray, glyph_height)
-    ink = backgrounds.extract_ink(refine_polarity(backgrounds, estimate_polarity(backgrounds)))
+    ink, edge_pixels = run_concurrent_steps(
+        lambda: _extract_ink(gray, glyph_height), lambda: find_edge_pixels(gray, glyph_height)
+    )
     strokes = binarize_ink(ink, glyph_height)
     rules = find_rules(ink, strokes, glyph_height)
     rule_mask = rules.horizontal | rules.vertical
     glyphs = select_glyphs(ink, strokes, rule_mask, glyph_height)
-    separators = add_edges(rules, gray, glyphs, glyph_height)
-    boxes = find_line_boxes(glyphs, separators, glyph_height)
+    separators, glyph_boxes = run_concurrent_steps(
+        lambda: add_edges(rules, edge_pixels, glyphs, glyph_height),
+        lambda: find_glyph_boxes(glyphs, glyph_height),
+    )
+    boxes = find_line_boxes(glyph_boxes, glyphs, separators, glyph_height)
     if len(boxes) > MAX_LINE_COUNT:
         return Page(color, [], separators)
     separators = remove_underlines(separators, boxes, glyph_height)
     ink[apply_dilation(rule_mask, 3, 3) > glyphs] = 0
     return Page(color, crop_lines(boxes, ink, glyphs, separators, glyph_height), separators)
+
+
+def _extract_ink(gray: Pixels, glyph_height: float) -> Pixels:
+    backgrounds = estimate_backgrounds(gray, glyph_height)
+    return backgrounds.extract_ink(refine_polarity(backgrounds, estimate_polarity(backgrounds)))
 
 
 def _turn_upright(page: Page, recognizer: TextRecognizer) -> tuple[float, Page]:

@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.concurrency import run_concurrent_steps
 from lusoma.scan.builtin.imaging.ink import MIN_STROKE_CONTRAST
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
@@ -71,8 +72,10 @@ def refine_polarity(backgrounds: Backgrounds, is_light: Pixels) -> Pixels:
         return is_light
     dark_ink = as_pixels(cv2.subtract(backgrounds.light, backgrounds.gray))
     light_ink = as_pixels(cv2.subtract(backgrounds.gray, backgrounds.dark))
-    dark_votes = _count_votes(dark_ink, light_ink, backgrounds.light, backgrounds.glyph_height)
-    light_votes = _count_votes(light_ink, dark_ink, backgrounds.dark, backgrounds.glyph_height)
+    dark_votes, light_votes = run_concurrent_steps(
+        lambda: _count_votes(dark_ink, light_ink, backgrounds.light, backgrounds.glyph_height),
+        lambda: _count_votes(light_ink, dark_ink, backgrounds.dark, backgrounds.glyph_height),
+    )
     has_dark_glyphs = as_pixels(dark_votes > 2.0 * light_votes + MIN_VOTES)
     has_light_glyphs = as_pixels(light_votes > 2.0 * dark_votes + MIN_VOTES)
     # The decision also holds in the margin between the glyphs and the edge of their block.

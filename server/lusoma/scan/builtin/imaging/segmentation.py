@@ -73,13 +73,19 @@ def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height:
     return components.draw_mask(is_glyph)
 
 
-def find_line_boxes(glyphs: Pixels, separators: Separators, glyph_height: float) -> list[Box]:
-    """Return a box for each horizontal run of `glyphs` that no separator crosses."""
-    glyph_boxes = [
+def find_glyph_boxes(glyphs: Pixels, glyph_height: float) -> list[Box]:
+    """Return a box for each component of `glyphs`, split where it joins two lines."""
+    return [
         part
         for box in find_components(glyphs).list_boxes()
         for part in _split_touching_lines(box, glyphs, glyph_height)
     ]
+
+
+def find_line_boxes(
+    glyph_boxes: list[Box], glyphs: Pixels, separators: Separators, glyph_height: float
+) -> list[Box]:
+    """Return a box for each horizontal run of `glyph_boxes` that no separator crosses."""
     bands = np.zeros_like(glyphs)
     for box in glyph_boxes:
         reach = GLYPH_REACH * max(box.y.length, 0.8 * glyph_height)

@@ -7,6 +7,7 @@ import numpy as np
 
 from lusoma.scan.builtin.geometry import Box, Span
 from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.concurrency import run_concurrent_steps
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
@@ -45,17 +46,13 @@ class Separators:
 
 def find_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Separators:
     """Return the printed rules of `ink`, whose binary form is `strokes`."""
-    length = MIN_RULE_LENGTH * glyph_height
-    # Thickening first keeps a thin rule whole where it steps to the next pixel row or column.
-    runs = apply_opening(apply_dilation(strokes, 1, 3), length, 1)
-    horizontal = _discard_word_runs(runs, strokes, glyph_height)
-    horizontal |= apply_opening(_find_uniform_runs(apply_dilation(ink, 1, 3), length, 1), length, 1)
-
-    length = MIN_JOINED_RULE_LENGTH * glyph_height
-    faint = _find_uniform_runs(apply_dilation(ink, 3, 1), 1, length)
-    runs = apply_opening(apply_dilation(strokes, 3, 1), 1, length)
-    runs |= apply_opening(faint | horizontal, 1, length)
-    components = find_components(runs)
+    horizontal, vertical_runs = run_concurrent_steps(
+        lambda: _find_horizontal_rules(ink, strokes, glyph_height),
+        lambda: _find_vertical_runs(ink, strokes, glyph_height),
+    )
+    stroke_runs, faint_runs = vertical_runs
+    faint_runs = apply_opening(faint_runs | horizontal, 1, MIN_JOINED_RULE_LENGTH * glyph_height)
+    components = find_components(stroke_runs | faint_runs)
     is_long = components.heights >= MIN_RULE_LENGTH * glyph_height
     is_joined = components.compute_means(horizontal) > 0
     # A blurred, rotated word is a long run too, but a thick one.
@@ -64,15 +61,24 @@ def find_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Separators:
     return Separators(horizontal, components.draw_mask(is_joined | (is_long & ~is_word)))
 
 
-def add_edges(rules: Separators, gray: Pixels, glyphs: Pixels, glyph_height: float) -> Separators:
-    """Extend `rules` by the faint rules and fill edges of `gray` that lie outside `glyphs`."""
+def find_edge_pixels(gray: Pixels, glyph_height: float) -> Separators:
+    """Return where `gray` has a sharp horizontal or vertical edge, including those of text."""
+    return Separators(
+        _find_horizontal_edge_pixels(gray, glyph_height),
+        transpose_image(_find_horizontal_edge_pixels(transpose_image(gray), glyph_height)),
+    )
+
+
+def add_edges(
+    rules: Separators, edge_pixels: Separators, glyphs: Pixels, glyph_height: float
+) -> Separators:
+    """Extend `rules` by the runs of `edge_pixels` outside `glyphs`: faint rules and fill edges."""
     margin = 2 * GLYPH_MARGIN * glyph_height
     text = apply_dilation(apply_closing(glyphs, glyph_height, 1), margin, margin)
+    length = MIN_EDGE_LENGTH * glyph_height
+    horizontal = apply_opening(as_pixels(edge_pixels.horizontal > text), length, 1)
+    vertical = apply_opening(as_pixels(edge_pixels.vertical > text), 1, length)
     thickness = SEPARATOR_THICKNESS * glyph_height
-    horizontal = _find_horizontal_edges(gray, text, glyph_height)
-    vertical = transpose_image(
-        _find_horizontal_edges(transpose_image(gray), transpose_image(text), glyph_height)
-    )
     return Separators(
         apply_dilation(rules.horizontal | horizontal, 1, thickness),
         apply_dilation(rules.vertical | vertical, thickness, 1),
@@ -91,6 +97,23 @@ def remove_underlines(separators: Separators, lines: list[Box], glyph_height: fl
         region = horizontal[Box(x, y).slices]
         region[~(region[:, :margin].all(axis=1) | region[:, -margin:].all(axis=1))] = 0
     return Separators(horizontal, separators.vertical)
+
+
+def _find_horizontal_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Pixels:
+    length = MIN_RULE_LENGTH * glyph_height
+    # Thickening first keeps a thin rule whole where it steps to the next pixel row or column.
+    stroke_runs = apply_opening(apply_dilation(strokes, 1, 3), length, 1)
+    faint_runs = apply_opening(_find_uniform_runs(apply_dilation(ink, 1, 3), length, 1), length, 1)
+    return _discard_word_runs(stroke_runs, strokes, glyph_height) | faint_runs
+
+
+def _find_vertical_runs(ink: Pixels, strokes: Pixels, glyph_height: float) -> tuple[Pixels, Pixels]:
+    """Return the vertical runs of `strokes`, and the faint ones of `ink`."""
+    length = MIN_JOINED_RULE_LENGTH * glyph_height
+    return (
+        apply_opening(apply_dilation(strokes, 3, 1), 1, length),
+        _find_uniform_runs(apply_dilation(ink, 3, 1), 1, length),
+    )
 
 
 def _find_uniform_runs(ink: Pixels, width: float, height: float) -> Pixels:
@@ -115,11 +138,10 @@ def _discard_word_runs(runs: Pixels, strokes: Pixels, glyph_height: float) -> Pi
     return components.draw_mask(is_rule)
 
 
-def _find_horizontal_edges(gray: Pixels, text: Pixels, glyph_height: float) -> Pixels:
+def _find_horizontal_edge_pixels(gray: Pixels, glyph_height: float) -> Pixels:
     # Averaging along the edge suppresses noise and keeps the edge's contrast.
     averaged = cv2.blur(gray, (int(glyph_height) | 1, 1))
     contrast = as_pixels(cv2.morphologyEx(averaged, cv2.MORPH_GRADIENT, np.ones((3, 1), np.uint8)))
     # The edge of a shadow is gradual, so removing wide gradients leaves the printed edges.
     contrast -= apply_opening(contrast, 1, glyph_height)
-    is_edge = (contrast >= MIN_EDGE_CONTRAST + estimate_noise(contrast) // 2) & (text == 0)
-    return apply_opening(as_pixels(is_edge), MIN_EDGE_LENGTH * glyph_height, 1)
+    return as_pixels(contrast >= MIN_EDGE_CONTRAST + estimate_noise(contrast) // 2)

@@ -40,6 +40,8 @@ def estimate_homography(gray: Pixels) -> Matrix:
     segments = (
         rules if is_ruled else np.vstack((rules, _detect_segments(gray, TEXT_DETECTION_SIZE)))
     )
+    if len(segments) == 0:
+        return np.eye(3)
     rotation = _estimate_rotation(segments)
     segments = transform_points(segments.reshape(-1, 2), rotation).reshape(-1, 4)
     row_slope, row_convergence = _fit_slopes(segments) or (0.0, 0.0)
