@@ -3,6 +3,8 @@ import pytest
 from PIL import Image, ImageDraw, ImageFont
 
 from dev.services import find_tessdata_directory
+from lusoma.scan.builtin.geometry import Box, Span
+from lusoma.scan.builtin.imaging.components import find_components
 from lusoma.scan.builtin.imaging.page import segment_page
 from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.repeats import find_originals
@@ -60,6 +62,15 @@ def test_detects_sideways_text(quarter_turns, expected):
     gray = np.rot90(np.asarray(draw_gray_list()), quarter_turns)
 
     assert survey_text(gray).is_sideways is expected
+
+
+def test_empty_rows_separate_components():
+    mask = np.zeros((20, 10), np.uint8)
+    mask[3:5, 2:6] = mask[12:15, 2:6] = 1
+
+    boxes = find_components(mask).list_boxes()
+
+    assert boxes == [Box(Span(2, 6), Span(3, 5)), Box(Span(2, 6), Span(12, 15))]
 
 
 def test_a_rule_divides_neighbouring_text(recognizer):

@@ -43,9 +43,15 @@ class Components:
 
 
 def find_components(mask: Pixels) -> Components:
-    label_count, label_image = cv2.connectedComponents(mask)
     indexes = np.flatnonzero(mask.view(bool))
-    labels = label_image.ravel()[indexes].astype(np.intp) - 1
+    # NumPy vectorises floor division, but not divmod.
+    rows = indexes // mask.shape[1]
+    columns = indexes - rows * mask.shape[1]
+    # Labelling time grows with the area, so each run of empty rows is reduced to its first row.
+    has_pixels = mask.max(axis=1) > 0
+    is_kept = has_pixels | np.append(True, has_pixels[:-1])
+    label_count, label_image = cv2.connectedComponents(mask[is_kept])
+    labels = label_image[(is_kept.cumsum() - 1)[rows], columns].astype(np.intp) - 1
 
     def measure_extents(positions: Integers) -> tuple[Integers, Integers]:
         lows = np.full(label_count - 1, mask.size)
@@ -54,6 +60,7 @@ def find_components(mask: Pixels) -> Components:
         np.maximum.at(highs, labels, positions)
         return lows, highs - lows + 1
 
-    (tops, heights), (lefts, widths) = map(measure_extents, np.divmod(indexes, mask.shape[1]))
+    tops, heights = measure_extents(rows)
+    lefts, widths = measure_extents(columns)
     areas = np.bincount(labels, minlength=label_count - 1)
     return Components(mask.shape, indexes, labels, lefts, tops, widths, heights, areas)
