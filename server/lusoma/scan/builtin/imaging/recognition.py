@@ -64,9 +64,9 @@ class TextRecognizer:
     def read_lines(self, images: Sequence[LineImage]) -> list[TextLine]:
         """Return one line for each of `images`; an unreadable one has no words."""
         originals = find_originals(images)
-        readings = {
-            index: self._executor.submit(self._read_line, images[index]) for index in set(originals)
-        }
+        # Widest first, so that no thread is left with a long line while the others are idle.
+        queue = sorted(set(originals), key=lambda index: -images[index].box.x.length)
+        readings = {index: self._executor.submit(self._read_line, images[index]) for index in queue}
         return [
             readings[index].result().move_to(image.box)
             for index, image in zip(originals, images, strict=True)
