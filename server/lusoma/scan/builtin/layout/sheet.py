@@ -39,6 +39,7 @@ class Sheet:
     color: Pixels
     # The positions of separators across a span. The cells of one row or column share them.
     _sides: dict[tuple[Direction, Span], list[int]] = field(default_factory=dict, init=False)
+    _fills: dict[Box, NDArray[np.float64]] = field(default_factory=dict, init=False)
 
     @property
     def box(self) -> Box:
@@ -67,11 +68,9 @@ class Sheet:
 
     def measure_fill(self, box: Box) -> NDArray[np.float64]:
         """Return the most common RGB colour of `box`."""
-        y_step, x_step = (1 + span.length // SAMPLE_COUNT for span in (box.y, box.x))
-        samples = self.color[box.slices][::y_step, ::x_step].reshape(-1, 3)
-        levels = samples.sum(axis=1) // FILL_LEVEL_STEP
-        usual = samples[levels == np.bincount(levels.astype(int), minlength=1).argmax()]
-        return np.asarray(usual.sum(axis=0) / max(len(usual), 1), np.float64)
+        if box not in self._fills:
+            self._fills[box] = self._sample_fill(box)
+        return self._fills[box]
 
     def find_enclosure(self, box: Box) -> Box:
         """Grow `box` on each side to the nearest separator, or to the edge of the page."""
@@ -99,6 +98,13 @@ class Sheet:
             box = parts[0].box if len(parts) == 1 else self.find_enclosure(enclose_lines(group))
             cells.append(Cell(box, group))
         return cells
+
+    def _sample_fill(self, box: Box) -> NDArray[np.float64]:
+        y_step, x_step = (1 + span.length // SAMPLE_COUNT for span in (box.y, box.x))
+        samples = self.color[box.slices][::y_step, ::x_step].reshape(-1, 3)
+        levels = samples.sum(axis=1) // FILL_LEVEL_STEP
+        usual = samples[levels == np.bincount(levels.astype(int), minlength=1).argmax()]
+        return np.asarray(usual.sum(axis=0) / max(len(usual), 1), np.float64)
 
     def _grow(self, span: Span, direction: Direction, across: Span) -> Span:
         if (direction, across) not in self._sides:
