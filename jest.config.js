@@ -27,6 +27,8 @@ function definePlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Without a limit, one worker's heap grows to 2 GB over the whole suite.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'logic',
