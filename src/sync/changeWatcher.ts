@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../lib/observable';
 import { getBackoffDelayMs } from './backoff';
 
 const POLL_INTERVAL_MS = 15_000;
-// The server repeats the cursor every 60 s.
+// The server repeats the cursor at least every 60 s.
 const HEARTBEAT_TIMEOUT_MS = 75_000;
 
 type Handlers = {
