@@ -25,7 +25,7 @@ export function FieldPair({ children, isFirstNarrow }: Props) {
   return (
     <Column gap='xs'>
       <IsPairedContext value>
-        <Row gap='md' align='flex-end'>
+        <Row gap='sm' align='flex-end'>
           <Column style={{ flex: isFirstNarrow ? 0.64 : 1 }}>{first}</Column>
           <Column fill>{second}</Column>
         </Row>

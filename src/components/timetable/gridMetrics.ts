@@ -1,7 +1,7 @@
 /** Seven columns leave no room for larger text. The Day view has no such limit. */
 export const WEEK_GRID_MAX_FONT_SCALE = 1.2;
 
-export const WEEK_GUTTER_WIDTH = 36;
+export const WEEK_GUTTER_WIDTH = 38;
 
 export type TimetableMode = 'day' | 'week';
 
