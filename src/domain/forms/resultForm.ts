@@ -27,14 +27,16 @@ export function parseInRange(text: string, { min, max, step }: NumberRange): num
   return value !== null && value >= min && value <= max && value % step === 0 ? value : null;
 }
 
+export function checkCreditUnits(text: string, range: NumberRange): string | undefined {
+  return parseInRange(text, range) === null ? i18n.t('validation.creditUnits', range) : undefined;
+}
+
 export function validateResultForm(values: ResultFormValues): FormErrors {
-  const creditUnits = parseInRange(values.creditUnits, CREDIT_UNIT_RANGE);
   return {
     courseCode: checkCourseCode(values.courseCode),
     courseName: checkLength(values.courseName),
     mark: parseMark(values.mark) === null ? i18n.t('validation.mark') : undefined,
-    creditUnits:
-      creditUnits === null ? i18n.t('validation.creditUnits', CREDIT_UNIT_RANGE) : undefined
+    creditUnits: checkCreditUnits(values.creditUnits, CREDIT_UNIT_RANGE)
   };
 }
 

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import { MAX_GPA } from '../grading';
 import type { Target } from '../targets';
 import { parseDecimal, type FormErrors } from './fields';
-import { parseInRange } from './resultForm';
+import { checkCreditUnits, parseInRange } from './resultForm';
 
 const REMAINING_CREDIT_UNIT_RANGE = { min: 1, max: 400, step: 0.5 };
 
@@ -17,13 +17,9 @@ function parseGpa(text: string): number | null {
 }
 
 export function validateTargetForm(values: TargetFormValues): FormErrors {
-  const creditUnits = parseInRange(values.creditUnits, REMAINING_CREDIT_UNIT_RANGE);
   return {
     cgpa: parseGpa(values.cgpa) === null ? i18n.t('validation.cgpa') : undefined,
-    creditUnits:
-      creditUnits === null
-        ? i18n.t('validation.creditUnits', REMAINING_CREDIT_UNIT_RANGE)
-        : undefined
+    creditUnits: checkCreditUnits(values.creditUnits, REMAINING_CREDIT_UNIT_RANGE)
   };
 }
 
