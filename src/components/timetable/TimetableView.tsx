@@ -29,16 +29,17 @@ export function TimetableView({ focus }: Props) {
   const [mode, setMode] = useState<TimetableMode>('week');
   // Null follows today's date.
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const [appliedFocus, setAppliedFocus] = useState<Props['focus']>();
-  if (focus && focus !== appliedFocus) {
-    setAppliedFocus(focus);
-    setChosenDate(focus.date);
-  }
-
   const [lastToday, setLastToday] = useState(today);
   if (today !== lastToday) {
     setLastToday(today);
     setChosenDate(null);
+  }
+
+  // A frozen tab gets a new day and a new `focus` in one render, so `focus` is applied last.
+  const [appliedFocus, setAppliedFocus] = useState<Props['focus']>();
+  if (focus && focus !== appliedFocus) {
+    setAppliedFocus(focus);
+    setChosenDate(focus.date);
   }
 
   const initialDate = useMemo(() => getInitialTimetableDate(records, today), [records, today]);
