@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Entity, Records } from '../src/domain/records';
 import { createApiClient } from '../src/lib/api/client';
@@ -89,11 +90,13 @@ export const test = baseTest.extend<Fixtures, { server: ApiProcess }>({
 
   timetablePhoto: async ({}, provide, testInfo) => {
     const filePath = testInfo.outputPath('timetable.jpg');
-    const output = execFileSync(PYTHON_PATH, ['-m', 'tests.scan.generate_photo', filePath], {
-      cwd: SERVER_DIRECTORY,
-      encoding: 'utf8'
-    });
-    await provide({ filePath, entries: JSON.parse(output) });
+    // A synchronous call would stop `fetch` from noticing that an idle connection was closed.
+    const { stdout } = await promisify(execFile)(
+      PYTHON_PATH,
+      ['-m', 'tests.scan.generate_photo', filePath],
+      { cwd: SERVER_DIRECTORY }
+    );
+    await provide({ filePath, entries: JSON.parse(stdout) });
   },
 
   consoleCheck: [

@@ -80,6 +80,7 @@ def serve_api(arguments: argparse.Namespace) -> None:
             host=arguments.host,
             port=arguments.port,
             access_log=False,
+            timeout_keep_alive=75,
             ws_ping_interval=300,
             ws_per_message_deflate=False,
         )
