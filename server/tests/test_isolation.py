@@ -1,11 +1,11 @@
 """One user's ids give another user nothing."""
 
+from dataclasses import replace
 from uuid import UUID
 
 import pytest
 
 from lusoma.api import create_api
-from lusoma.auth.signer import TokenClaims
 from tests.api_client import sign_in
 from tests.factories import build_account_writes, build_delete, build_edit, build_upsert
 
@@ -41,8 +41,8 @@ async def test_route_requires_a_token(client, method, path):
 @pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)
 async def test_session_is_not_valid_with_another_users_id(app, device, other_user, method, path):
     signer = app.state.context.signer
-    session_id = signer.decode_token(other_user.token).session_id
-    other_user.token = signer.encode_token(TokenClaims(UUID(device.user_id), session_id))
+    claims = signer.decode_token(other_user.token)
+    other_user.token = signer.encode_token(replace(claims, user_id=UUID(device.user_id)))
 
     response = await other_user.client.request(method, path, headers=other_user.headers)
 

@@ -3,13 +3,19 @@ import { Mutex } from '../lib/mutex';
 import { createObservable } from '../lib/observable';
 import { readJson, writeJson } from '../services/jsonStorage';
 import type { Services } from '../services/types';
+import { queueLostRecords } from './lostAccount';
 import { Replica } from './Replica';
 import { ReplicaStorage } from './ReplicaStorage';
 import { SyncEngine } from './SyncEngine';
 
 const IDENTITY_KEY = 'v1/identity';
 
-type Identity = { userId: string; email: string };
+type Identity = {
+  userId: string;
+  email: string;
+  /** The server reported that it was restored from a backup that lacks this account. */
+  isLost?: boolean;
+};
 
 export type Account = Identity & { token: string; replica: Replica; engine: SyncEngine };
 
@@ -26,11 +32,7 @@ type Dependencies = Pick<
   'api' | 'clock' | 'createId' | 'storage' | 'tokenStorage' | 'isConnected' | 'isForeground'
 >;
 
-function getSignOutReason({ code }: ApiError): SignOutReason {
-  return code === 'account_deleted' ? 'deleted' : 'expired';
-}
-
-/** An address gets a new user id only after its previous account is deleted. */
+/** An address gets a new user id only after its previous account is deleted or lost. */
 function isReplacedAccount(previous: Identity, current: Identity): boolean {
   const isSameEmail = previous.email.trim().toLowerCase() === current.email.trim().toLowerCase();
   return isSameEmail && previous.userId !== current.userId;
@@ -63,6 +65,7 @@ export class SessionManager {
     await this.mutex.runExclusive(async () => {
       const previous = await this.readIdentity();
       if (previous && isReplacedAccount(previous, identity)) {
+        if (previous.isLost) await queueLostRecords(previous.userId, userId, this.dependencies);
         await new ReplicaStorage(storage, previous.userId).deleteAll();
       }
       // The token is deleted first and stored last, so it is never beside another identity.
@@ -86,11 +89,12 @@ export class SessionManager {
     try {
       await this.dependencies.api.requestDeletion(account);
     } catch (error) {
-      const isUnauthorized = error instanceof ApiError && error.status === 401;
-      const reason = isUnauthorized ? getSignOutReason(error) : null;
-      if (reason === 'expired') await this.closeAccount(account, reason);
+      if (!(error instanceof ApiError && error.status === 401)) throw error;
       // A retry after a lost response finds the account already deleted.
-      if (reason !== 'deleted') throw error;
+      if (error.code !== 'account_deleted') {
+        await this.closeUnauthorizedAccount(account, error);
+        throw error;
+      }
     }
     await this.closeAccount(account, 'deleted');
   }
@@ -115,16 +119,23 @@ export class SessionManager {
     await previous?.replica.close();
 
     const replica = await Replica.open(identity.userId, this.dependencies);
-    const onUnauthorized = (error: ApiError) => {
-      void this.closeAccount(account, getSignOutReason(error));
-    };
+    const onUnauthorized = (error: ApiError) => void this.closeUnauthorizedAccount(account, error);
     const engine = new SyncEngine({ ...this.dependencies, replica, token, onUnauthorized });
     const account: Account = { ...identity, token, replica, engine };
     engine.start();
     this.session.setValue({ status: 'signedIn', account });
   }
 
-  private closeAccount(account: Account, reason: SignOutReason): Promise<void> {
+  private closeUnauthorizedAccount(account: Account, { code }: ApiError): Promise<void> {
+    if (code === 'account_deleted') return this.closeAccount(account, 'deleted');
+    return this.closeAccount(account, 'expired', { isLost: code === 'account_lost' });
+  }
+
+  private closeAccount(
+    account: Account,
+    reason: SignOutReason,
+    { isLost = false } = {}
+  ): Promise<void> {
     return this.runTransition(async () => {
       // An account that has just expired is no longer current, but a sign-out still erases it.
       const current = this.getAccount();
@@ -134,6 +145,8 @@ export class SessionManager {
       // An expired session keeps its identity, cache and queue for the same account's sign-in.
       const isExpired = reason === 'expired';
       await (isExpired ? account.replica.close() : account.replica.deleteFromDevice());
+      const { userId, email } = account;
+      if (isLost) await writeJson(storage, IDENTITY_KEY, { userId, email, isLost });
       await tokenStorage.deleteToken();
       if (!isExpired) await storage.removeItem(IDENTITY_KEY);
       this.session.setValue({ status: 'signedOut', reason, email: isExpired ? account.email : '' });

@@ -24,6 +24,7 @@ function isValidRecurrence({
 export class FakeAccount {
   revision = 0;
   isDeleted = false;
+  isLost = false;
   private readonly changes = new Map<string, StoredChange>();
   private readonly receipts = new Map<string, Outcome>();
 

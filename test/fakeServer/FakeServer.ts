@@ -60,6 +60,12 @@ export class FakeServer {
     return account;
   }
 
+  /** Has the effect of restoring a backup that is older than the account of `email`. */
+  loseAccount(email: string): void {
+    this.getAccount(email).isLost = true;
+    this.accountsByEmail.delete(email);
+  }
+
   revokeToken(token: string): void {
     this.accountsByToken.delete(token);
     for (const socket of this.listOpenSockets()) {
@@ -89,6 +95,7 @@ export class FakeServer {
     const account = this.accountsByToken.get(token);
     if (!account) return createErrorResponse(401, 'invalid_token');
     if (account.isDeleted) return createErrorResponse(401, 'account_deleted');
+    if (account.isLost) return createErrorResponse(401, 'account_lost');
 
     switch (route) {
       case 'POST /auth/logout':
@@ -176,7 +183,7 @@ export class FakeServer {
 
   private sendCursor(socket: FakeSocket): void {
     const account = this.accountsByToken.get(socket.token);
-    if (account && !account.isDeleted) socket.deliverCursor(account.revision);
+    if (account && !account.isDeleted && !account.isLost) socket.deliverCursor(account.revision);
     else socket.close();
   }
 }

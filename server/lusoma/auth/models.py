@@ -30,6 +30,15 @@ class UserSession(Base):
     expires_at: Mapped[datetime]
 
 
+class Restore(Base):
+    """A restore from a backup. It lost the accounts created between its two instants."""
+
+    __tablename__ = "restores"
+
+    restored_at: Mapped[datetime] = mapped_column(primary_key=True)
+    last_user_created_at: Mapped[datetime]
+
+
 class SignInCode(Base):
     """The most recent code sent to an address. Both are stored as keyed hashes."""
 

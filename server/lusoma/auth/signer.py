@@ -2,6 +2,7 @@
 
 import hmac
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from uuid import UUID
 
 import jwt
@@ -20,6 +21,7 @@ class InvalidTokenError(ApiError):
 class TokenClaims:
     user_id: UUID
     session_id: UUID
+    user_created_at: datetime
 
 
 class Signer:
@@ -33,12 +35,22 @@ class Signer:
     def encode_token(self, claims: TokenClaims) -> str:
         # The token has no `exp`: the session row holds the expiry, so that an old token
         # still identifies a deleted account.
-        payload = {"sub": str(claims.user_id), "jti": str(claims.session_id)}
+        payload = {
+            "sub": str(claims.user_id),
+            "jti": str(claims.session_id),
+            "created": claims.user_created_at.timestamp(),
+        }
         return jwt.encode(payload, self._token_key)
 
     def decode_token(self, token: str) -> TokenClaims:
         try:
-            payload = jwt.decode(token, self._token_key, options={"require": ["sub", "jti"]})
+            payload = jwt.decode(
+                token, self._token_key, options={"require": ["sub", "jti", "created"]}
+            )
         except jwt.InvalidTokenError:
             raise InvalidTokenError from None
-        return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["jti"]))
+        return TokenClaims(
+            user_id=UUID(payload["sub"]),
+            session_id=UUID(payload["jti"]),
+            user_created_at=datetime.fromtimestamp(payload["created"], UTC),
+        )

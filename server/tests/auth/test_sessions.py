@@ -1,8 +1,6 @@
-from uuid import UUID, uuid4
-
 import pytest
 
-from lusoma.auth.signer import Signer, TokenClaims
+from lusoma.auth.signer import Signer
 from tests.api_client import sign_in
 
 
@@ -13,8 +11,8 @@ async def test_request_without_valid_token_is_unauthorized(client, headers):
     assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
 
 
-async def test_token_signed_with_another_secret_is_invalid(device):
-    claims = TokenClaims(user_id=UUID(device.user_id), session_id=uuid4())
+async def test_token_signed_with_another_secret_is_invalid(app, device):
+    claims = app.state.context.signer.decode_token(device.token)
     device.token = Signer("x" * 32).encode_token(claims)
 
     response = await device.get("/sync")

@@ -4,6 +4,7 @@ import pytest
 
 from dev.stack.postgresql import find_postgresql_program
 from lusoma import after_restore, migrate
+from tests.api_client import sign_in
 from tests.factories import build_account_writes, build_upsert
 
 
@@ -66,3 +67,31 @@ async def test_cursor_issued_between_two_restores_receives_every_later_change(
     expected_changes = await push_semesters(second_device, count=5)
 
     assert (await device.pull_page(since=cursor))["changes"] == expected_changes
+
+
+async def test_account_created_after_the_backup_is_reported_as_lost(client, mailer, restore_backup):
+    new_device = await sign_in(client, mailer, email="new@example.com")
+
+    restore_backup()
+
+    response = await new_device.get("/sync")
+    assert (response.status_code, response.json()["code"]) == (401, "account_lost")
+
+
+async def test_restored_account_is_reported_as_deleted_after_its_deletion(device, restore_backup):
+    restore_backup()
+
+    await device.post("/account/deletion")
+
+    assert (await device.get("/sync")).json()["code"] == "account_deleted"
+
+
+async def test_account_created_after_the_restore_is_reported_as_deleted_after_its_deletion(
+    client, mailer, restore_backup
+):
+    restore_backup()
+    new_device = await sign_in(client, mailer, email="new@example.com")
+
+    await new_device.post("/account/deletion")
+
+    assert (await new_device.get("/sync")).json()["code"] == "account_deleted"

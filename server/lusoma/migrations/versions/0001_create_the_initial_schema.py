@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "restores",
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_user_created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("restored_at", name=op.f("pk_restores")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.String(length=64), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -316,3 +322,4 @@ def downgrade() -> None:
     op.drop_table("personal_events")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("restores")
