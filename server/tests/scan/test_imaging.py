@@ -4,7 +4,8 @@ from PIL import Image, ImageDraw, ImageFont
 
 from dev.services import find_tessdata_directory
 from lusoma.scan.builtin.geometry import Box, Span
-from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.components import find_components, list_boxes
+from lusoma.scan.builtin.imaging.morphology import apply_opening, apply_row_opening
 from lusoma.scan.builtin.imaging.page import segment_page
 from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.repeats import find_originals
@@ -68,9 +69,23 @@ def test_empty_rows_separate_components():
     mask = np.zeros((20, 10), np.uint8)
     mask[3:5, 2:6] = mask[12:15, 2:6] = 1
 
-    boxes = find_components(mask).list_boxes()
+    boxes = list_boxes(find_components(mask).bounds)
 
     assert boxes == [Box(Span(2, 6), Span(3, 5)), Box(Span(2, 6), Span(12, 15))]
+
+
+def test_a_component_does_not_wrap_around_the_edge_of_the_image():
+    mask = np.zeros((2, 10), np.uint8)
+    mask[0, 7:] = mask[1, :2] = 1
+
+    assert sorted(find_components(mask).areas) == [2, 3]
+
+
+@pytest.mark.parametrize("width", [3, 30.4, 81])
+def test_row_opening_equals_the_general_opening(width):
+    mask = np.uint8(np.random.default_rng(1).random((300, 203)) > 4 / (width + 4))
+
+    assert np.array_equal(apply_row_opening(mask, width), apply_opening(mask, width, 1))
 
 
 def test_a_rule_divides_neighbouring_text(recognizer):

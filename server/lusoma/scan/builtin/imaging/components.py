@@ -1,5 +1,6 @@
 """Connected components of a binary image."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 import cv2
@@ -27,9 +28,12 @@ class Components:
     heights: Integers
     areas: Integers
 
-    def list_boxes(self) -> list[Box]:
-        rows = np.column_stack((self.lefts, self.tops, self.widths, self.heights)).tolist()
-        return [Box(Span(x, x + width), Span(y, y + height)) for x, y, width, height in rows]
+    @property
+    def bounds(self) -> Integers:
+        """One row of left, right, top and bottom for each component. The ends are exclusive."""
+        return np.column_stack(
+            (self.lefts, self.lefts + self.widths, self.tops, self.tops + self.heights)
+        )
 
     def compute_means(self, image: Pixels) -> NDArray[np.float64]:
         """Return the mean of `image` over each component."""
@@ -45,22 +49,62 @@ class Components:
 def find_components(mask: Pixels) -> Components:
     indexes = np.flatnonzero(mask.view(bool))
     # NumPy vectorises floor division, but not divmod.
-    rows = indexes // mask.shape[1]
-    columns = indexes - rows * mask.shape[1]
-    # Labelling time grows with the area, so each run of empty rows is reduced to its first row.
-    has_pixels = mask.max(axis=1) > 0
-    is_kept = has_pixels | np.append(True, has_pixels[:-1])
+    pixel_rows = indexes // mask.shape[1]
+    # The pixels of a horizontal run share a component, so the measurements are taken per run.
+    run_starts = np.flatnonzero(np.diff(indexes + pixel_rows, prepend=-2) > 1)
+    run_lengths = np.diff(run_starts, append=len(indexes))
+    rows = pixel_rows[run_starts]
+    columns = indexes[run_starts] - rows * mask.shape[1]
+    count, labels = label_points(mask, rows, columns)
+    tops, bottoms = _enclose_intervals(rows, rows + 1, labels, count)
+    lefts, rights = _enclose_intervals(columns, columns + run_lengths, labels, count)
+    return Components(
+        mask.shape,
+        indexes,
+        np.repeat(labels, run_lengths),
+        lefts,
+        tops,
+        widths=rights - lefts,
+        heights=bottoms - tops,
+        areas=np.bincount(labels, run_lengths, count).astype(np.intp),
+    )
+
+
+def label_points(mask: Pixels, rows: Integers, columns: Integers) -> tuple[int, Integers]:
+    """Return the component count of `mask`, and the component of each given foreground pixel."""
+    # Labelling time grows with the area, and a row that equals the previous one adds no link.
+    is_kept = np.append(True, (mask[1:] != mask[:-1]).any(axis=1))
     label_count, label_image = cv2.connectedComponents(mask[is_kept])
-    labels = label_image[(is_kept.cumsum() - 1)[rows], columns].astype(np.intp) - 1
+    labels = label_image[(is_kept.cumsum() - 1)[rows], columns]
+    return label_count - 1, labels.astype(np.intp) - 1
 
-    def measure_extents(positions: Integers) -> tuple[Integers, Integers]:
-        lows = np.full(label_count - 1, mask.size)
-        highs = np.zeros_like(lows)
-        np.minimum.at(lows, labels, positions)
-        np.maximum.at(highs, labels, positions)
-        return lows, highs - lows + 1
 
-    tops, heights = measure_extents(rows)
-    lefts, widths = measure_extents(columns)
-    areas = np.bincount(labels, minlength=label_count - 1)
-    return Components(mask.shape, indexes, labels, lefts, tops, widths, heights, areas)
+def enclose_groups(bounds: Integers, labels: Integers, count: int) -> Integers:
+    """Return the bounds that enclose the rows of `bounds` of each label below `count`."""
+    lefts, rights, tops, bottoms = bounds.T
+    return np.column_stack(
+        (
+            *_enclose_intervals(lefts, rights, labels, count),
+            *_enclose_intervals(tops, bottoms, labels, count),
+        )
+    )
+
+
+def list_boxes(bounds: Integers) -> list[Box]:
+    return [
+        Box(Span(left, right), Span(top, bottom)) for left, right, top, bottom in bounds.tolist()
+    ]
+
+
+def stack_bounds(boxes: Iterable[Box]) -> Integers:
+    rows = [(box.x.low, box.x.high, box.y.low, box.y.high) for box in boxes]
+    return np.array(rows, np.intp).reshape(-1, 4)
+
+
+def _enclose_intervals(
+    lows: Integers, highs: Integers, labels: Integers, count: int
+) -> tuple[Integers, Integers]:
+    group_lows, group_highs = np.full(count, np.iinfo(np.intp).max), np.zeros(count, np.intp)
+    np.minimum.at(group_lows, labels, lows)
+    np.maximum.at(group_highs, labels, highs)
+    return group_lows, group_highs

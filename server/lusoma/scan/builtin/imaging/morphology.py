@@ -7,6 +7,9 @@ from numpy.typing import NDArray
 
 Pixels = NDArray[np.uint8]
 
+# Rows are screened for long runs on every n-th column.
+SCREENING_STEP = 4
+
 
 def as_pixels(array: MatLike | NDArray[np.bool_]) -> Pixels:
     return np.asarray(array.view(np.uint8) if array.dtype == bool else array, dtype=np.uint8)
@@ -28,6 +31,18 @@ def apply_closing(image: Pixels, width: float, height: float) -> Pixels:
 
 def apply_dilation(image: Pixels, width: float, height: float) -> Pixels:
     return _apply(cv2.MORPH_DILATE, image, width, height)
+
+
+def apply_row_opening(image: Pixels, width: float) -> Pixels:
+    """Return `apply_opening(image, width, 1)`, faster when few rows have a long non-zero run."""
+    samples = np.ascontiguousarray(image[:, ::SCREENING_STEP])
+    # The kernel is one sample shorter at each end, so that it fits into every run of `width`.
+    radius = max(0, int(width) // 2 // SCREENING_STEP - 1)
+    has_run = _apply(cv2.MORPH_ERODE, samples, 2 * radius + 1, 1).max(axis=1) > 0
+    opened = np.zeros_like(image)
+    if has_run.any():
+        opened[has_run] = apply_opening(image[has_run], width, 1)
+    return opened
 
 
 def scale_image(image: Pixels, factor: float) -> Pixels:

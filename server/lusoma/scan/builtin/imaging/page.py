@@ -23,7 +23,6 @@ from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.segmentation import (
     LineImage,
     crop_lines,
-    find_glyph_boxes,
     find_line_boxes,
     select_glyphs,
 )
@@ -98,16 +97,13 @@ def segment_page(color: Pixels, glyph_height: float) -> Page:
     rules = find_rules(ink, strokes, glyph_height)
     rule_mask = rules.horizontal | rules.vertical
     glyphs = select_glyphs(ink, strokes, rule_mask, glyph_height)
-    separators, glyph_boxes = run_concurrent_steps(
-        lambda: add_edges(rules, edge_pixels, glyphs, glyph_height),
-        lambda: find_glyph_boxes(glyphs, glyph_height),
-    )
-    boxes = find_line_boxes(glyph_boxes, glyphs, separators, glyph_height)
+    separators = add_edges(rules, edge_pixels, glyphs.mask, glyph_height)
+    boxes = find_line_boxes(glyphs, separators, glyph_height)
     if len(boxes) > MAX_LINE_COUNT:
         return Page(color, [], separators)
     separators = remove_underlines(separators, boxes, glyph_height)
-    ink[apply_dilation(rule_mask, 3, 3) > glyphs] = 0
-    return Page(color, crop_lines(boxes, ink, glyphs, separators, glyph_height), separators)
+    ink[apply_dilation(rule_mask, 3, 3) > glyphs.mask] = 0
+    return Page(color, crop_lines(boxes, ink, glyphs.mask, separators, glyph_height), separators)
 
 
 def _extract_ink(gray: Pixels, glyph_height: float) -> Pixels:

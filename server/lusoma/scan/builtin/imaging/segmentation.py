@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-import cv2
 import numpy as np
 
 from lusoma.scan.builtin.geometry import (
@@ -12,7 +11,14 @@ from lusoma.scan.builtin.geometry import (
     enclose_spans,
     find_runs,
 )
-from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.components import (
+    Integers,
+    enclose_groups,
+    find_components,
+    label_points,
+    list_boxes,
+    stack_bounds,
+)
 from lusoma.scan.builtin.imaging.ink import estimate_text_contrast
 from lusoma.scan.builtin.imaging.morphology import (
     Pixels,
@@ -46,7 +52,14 @@ class LineImage:
     is_vertical: bool
 
 
-def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Pixels:
+@dataclass(frozen=True)
+class Glyphs:
+    mask: Pixels
+    # In the format of `Components.bounds`.
+    bounds: Integers
+
+
+def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height: float) -> Glyphs:
     """Return `strokes` without rules, fragments of rules, specks and pictures."""
     components = find_components(as_pixels(strokes > rule_mask))
     widths, heights, areas = components.widths, components.heights, components.areas
@@ -70,41 +83,20 @@ def select_glyphs(ink: Pixels, strokes: Pixels, rule_mask: Pixels, glyph_height:
         & (areas > 2)
         & ~(is_fragment | is_horizontal_bar | is_vertical_bar | is_gutter | is_frame)
     )
-    return components.draw_mask(is_glyph)
+    return Glyphs(components.draw_mask(is_glyph), components.bounds[is_glyph])
 
 
-def find_glyph_boxes(glyphs: Pixels, glyph_height: float) -> list[Box]:
-    """Return a box for each component of `glyphs`, split where it joins two lines."""
-    return [
-        part
-        for box in find_components(glyphs).list_boxes()
-        for part in _split_touching_lines(box, glyphs, glyph_height)
-    ]
-
-
-def find_line_boxes(
-    glyph_boxes: list[Box], glyphs: Pixels, separators: Separators, glyph_height: float
-) -> list[Box]:
-    """Return a box for each horizontal run of `glyph_boxes` that no separator crosses."""
-    bands = np.zeros_like(glyphs)
-    for box in glyph_boxes:
-        reach = GLYPH_REACH * max(box.y.length, 0.8 * glyph_height)
-        bands[Box(box.x.expand(reach), box.y.expand(-(box.y.length // 3))).slices] = 1
-    bands[separators.vertical > 0] = 0
-    for box in glyph_boxes:
-        bands[box.y.center, box.x.low : box.x.high] = 1
-    _, band_labels = cv2.connectedComponents(bands)
-    groups: dict[int, list[Box]] = {}
-    for box in glyph_boxes:
-        groups.setdefault(int(band_labels[box.y.center, box.x.center]), []).append(box)
-    boxes = [
-        part
-        for group in groups.values()
-        if max(box.y.length for box in group) >= MIN_LINE_HEIGHT * glyph_height
-        or sum(box.y.length >= MIN_WORD_PIXELS for box in group) > 1
-        for part in _split_touching_lines(enclose_boxes(group), glyphs, glyph_height)
-    ]
-    return _merge_overlapping(boxes)
+def find_line_boxes(glyphs: Glyphs, separators: Separators, glyph_height: float) -> list[Box]:
+    """Return a box for each horizontal run of `glyphs` that no separator crosses."""
+    bounds = _split_touching_lines(glyphs.bounds, glyphs.mask, glyph_height)
+    lefts, _, tops, bottoms = bounds.T
+    heights = bottoms - tops
+    bands = _draw_bands(bounds, separators, glyph_height)
+    count, labels = label_points(bands, (tops + bottoms) // 2, lefts)
+    tall_counts = np.bincount(labels, heights >= MIN_LINE_HEIGHT * glyph_height, count)
+    legible_counts = np.bincount(labels, heights >= MIN_WORD_PIXELS, count)
+    lines = enclose_groups(bounds, labels, count)[(tall_counts > 0) | (legible_counts > 1)]
+    return _merge_overlapping(list_boxes(_split_touching_lines(lines, glyphs.mask, glyph_height)))
 
 
 def crop_lines(
@@ -128,6 +120,21 @@ def crop_lines(
     return [_crop_line(box, ink, is_vertical=False) for box in boxes] + [
         _crop_line(box, ink, is_vertical=True) for box in rotated
     ]
+
+
+def _draw_bands(bounds: Integers, separators: Separators, glyph_height: float) -> Pixels:
+    """Return a mask of each glyph's middle third, widened by its reach and cut at separators."""
+    lefts, rights, tops, bottoms = bounds.T
+    reaches = GLYPH_REACH * np.maximum(bottoms - tops, 0.8 * glyph_height)
+    insets = (bottoms - tops) // 3
+    widened = np.column_stack((lefts - reaches, rights + reaches, tops + insets, bottoms - insets))
+    bands = np.zeros_like(separators.vertical)
+    for left, right, top, bottom in widened.round().clip(0).astype(int).tolist():
+        bands[top:bottom, left:right] = 1
+    bands = as_pixels(bands > separators.vertical)
+    for left, right, top, bottom in bounds.tolist():
+        bands[(top + bottom) // 2, left:right] = 1
+    return bands
 
 
 def _extend_vertically(box: Box, glyphs: Pixels, separators: Separators) -> Box:
@@ -162,23 +169,26 @@ def _is_narrow(box: Box) -> bool:
     return box.x.length < 2.5 * box.y.length
 
 
-def _split_touching_lines(box: Box, glyphs: Pixels, glyph_height: float) -> list[Box]:
+def _split_touching_lines(bounds: Integers, glyphs: Pixels, glyph_height: float) -> Integers:
+    """Return `bounds`, with each row that spans several text lines replaced by one for each."""
+    lefts, rights, tops, bottoms = bounds.T
+    is_tall = (bottoms - tops >= 1.9 * glyph_height) & (rights - lefts >= bottoms - tops)
+    parts = (_split_at_line_gap(box, glyphs, glyph_height) for box in list_boxes(bounds[is_tall]))
+    return np.vstack((bounds[~is_tall], *parts))
+
+
+def _split_at_line_gap(box: Box, glyphs: Pixels, glyph_height: float) -> Integers:
     margin = round(0.7 * glyph_height)
-    if box.y.length < 1.9 * glyph_height or box.x.length < max(glyph_height, box.y.length):
-        return [box]
     profile = glyphs[box.slices].sum(axis=1)
     row = margin + int(profile[margin:-margin].argmin())
     if profile[row] > LINE_GAP_DENSITY * min(profile[:row].mean(), profile[row:].mean()):
-        return [box]
+        return stack_bounds([box])
     parts = []
     for span in (Span(box.y.low, box.y.low + row), Span(box.y.low + row, box.y.high)):
         rows, columns = np.nonzero(glyphs[Box(box.x, span).slices])
-        part = Box(
-            Span(box.x.low + int(columns.min()), box.x.low + int(columns.max()) + 1),
-            Span(span.low + int(rows.min()), span.low + int(rows.max()) + 1),
-        )
-        parts.extend(_split_touching_lines(part, glyphs, glyph_height))
-    return parts
+        rows, columns = rows + span.low, columns + box.x.low
+        parts.append((columns.min(), columns.max() + 1, rows.min(), rows.max() + 1))
+    return _split_touching_lines(np.array(parts), glyphs, glyph_height)
 
 
 def _crop_line(box: Box, ink: Pixels, *, is_vertical: bool) -> LineImage:

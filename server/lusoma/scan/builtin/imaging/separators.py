@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from lusoma.scan.builtin.geometry import Box, Span
-from lusoma.scan.builtin.imaging.components import find_components
+from lusoma.scan.builtin.imaging.components import find_components, list_boxes
 from lusoma.scan.builtin.imaging.concurrency import run_concurrent_steps
 from lusoma.scan.builtin.imaging.ink import estimate_noise
 from lusoma.scan.builtin.imaging.morphology import (
@@ -14,6 +14,7 @@ from lusoma.scan.builtin.imaging.morphology import (
     apply_closing,
     apply_dilation,
     apply_opening,
+    apply_row_opening,
     as_pixels,
     transpose_image,
 )
@@ -46,19 +47,15 @@ class Separators:
 
 def find_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Separators:
     """Return the printed rules of `ink`, whose binary form is `strokes`."""
+    # Vertical rules are found in the transposed page, because operations on rows are faster.
     horizontal, vertical_runs = run_concurrent_steps(
         lambda: _find_horizontal_rules(ink, strokes, glyph_height),
-        lambda: _find_vertical_runs(ink, strokes, glyph_height),
+        lambda: _find_runs(
+            transpose_image(ink), transpose_image(strokes), MIN_JOINED_RULE_LENGTH * glyph_height
+        ),
     )
-    stroke_runs, faint_runs = vertical_runs
-    faint_runs = apply_opening(faint_runs | horizontal, 1, MIN_JOINED_RULE_LENGTH * glyph_height)
-    components = find_components(stroke_runs | faint_runs)
-    is_long = components.heights >= MIN_RULE_LENGTH * glyph_height
-    is_joined = components.compute_means(horizontal) > 0
-    # A blurred, rotated word is a long run too, but a thick one.
-    is_thin = components.areas < MAX_RULE_THICKNESS * glyph_height * components.heights
-    is_word = ~is_thin & (components.heights < MAX_WORD_LENGTH * glyph_height)
-    return Separators(horizontal, components.draw_mask(is_joined | (is_long & ~is_word)))
+    vertical = _select_vertical_rules(*vertical_runs, transpose_image(horizontal), glyph_height)
+    return Separators(horizontal, transpose_image(vertical))
 
 
 def find_edge_pixels(gray: Pixels, glyph_height: float) -> Separators:
@@ -76,13 +73,17 @@ def add_edges(
     margin = 2 * GLYPH_MARGIN * glyph_height
     text = apply_dilation(apply_closing(glyphs, glyph_height, 1), margin, margin)
     length = MIN_EDGE_LENGTH * glyph_height
-    horizontal = apply_opening(as_pixels(edge_pixels.horizontal > text), length, 1)
-    vertical = apply_opening(as_pixels(edge_pixels.vertical > text), 1, length)
     thickness = SEPARATOR_THICKNESS * glyph_height
-    return Separators(
-        apply_dilation(rules.horizontal | horizontal, 1, thickness),
-        apply_dilation(rules.vertical | vertical, thickness, 1),
-    )
+
+    def add_horizontal_edges() -> Pixels:
+        edges = apply_row_opening(as_pixels(edge_pixels.horizontal > text), length)
+        return apply_dilation(rules.horizontal | edges, 1, thickness)
+
+    def add_vertical_edges() -> Pixels:
+        edges = apply_opening(as_pixels(edge_pixels.vertical > text), 1, length)
+        return apply_dilation(rules.vertical | edges, thickness, 1)
+
+    return Separators(*run_concurrent_steps(add_horizontal_edges, add_vertical_edges))
 
 
 def remove_underlines(separators: Separators, lines: list[Box], glyph_height: float) -> Separators:
@@ -101,32 +102,46 @@ def remove_underlines(separators: Separators, lines: list[Box], glyph_height: fl
 
 def _find_horizontal_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Pixels:
     length = MIN_RULE_LENGTH * glyph_height
-    # Thickening first keeps a thin rule whole where it steps to the next pixel row or column.
-    stroke_runs = apply_opening(apply_dilation(strokes, 1, 3), length, 1)
-    faint_runs = apply_opening(_find_uniform_runs(apply_dilation(ink, 1, 3), length, 1), length, 1)
-    return _discard_word_runs(stroke_runs, strokes, glyph_height) | faint_runs
+    stroke_runs, faint_runs = _find_runs(ink, strokes, length)
+    faint_rules = apply_row_opening(faint_runs, length)
+    return _discard_word_runs(stroke_runs, strokes, glyph_height) | faint_rules
 
 
-def _find_vertical_runs(ink: Pixels, strokes: Pixels, glyph_height: float) -> tuple[Pixels, Pixels]:
-    """Return the vertical runs of `strokes`, and the faint ones of `ink`."""
-    length = MIN_JOINED_RULE_LENGTH * glyph_height
+def _select_vertical_rules(
+    stroke_runs: Pixels, faint_runs: Pixels, horizontal: Pixels, glyph_height: float
+) -> Pixels:
+    """Return the runs that are long or meet a `horizontal` rule. All masks are transposed."""
+    faint_runs = apply_row_opening(faint_runs | horizontal, MIN_JOINED_RULE_LENGTH * glyph_height)
+    components = find_components(stroke_runs | faint_runs)
+    lengths = components.widths
+    is_long = lengths >= MIN_RULE_LENGTH * glyph_height
+    is_joined = components.compute_means(horizontal) > 0
+    # A blurred, rotated word is a long run too, but a thick one.
+    is_thin = components.areas < MAX_RULE_THICKNESS * glyph_height * lengths
+    is_word = ~is_thin & (lengths < MAX_WORD_LENGTH * glyph_height)
+    return components.draw_mask(is_joined | (is_long & ~is_word))
+
+
+def _find_runs(ink: Pixels, strokes: Pixels, length: float) -> tuple[Pixels, Pixels]:
+    """Return the horizontal runs of `length` pixels in `strokes`, and the faint ones in `ink`."""
+    # Thickening first keeps a thin rule whole where it steps to the next pixel row.
     return (
-        apply_opening(apply_dilation(strokes, 3, 1), 1, length),
-        _find_uniform_runs(apply_dilation(ink, 3, 1), 1, length),
+        apply_row_opening(apply_dilation(strokes, 1, 3), length),
+        _find_uniform_runs(apply_dilation(ink, 1, 3), length),
     )
 
 
-def _find_uniform_runs(ink: Pixels, width: float, height: float) -> Pixels:
+def _find_uniform_runs(ink: Pixels, length: float) -> Pixels:
     """Return where `ink` is even along a run, as on a rule that is fainter than the text by it."""
-    level = apply_opening(ink, width, height)
-    return as_pixels((level > MIN_RULE_CONTRAST + estimate_noise(ink)) & (level > ink // 2))
+    _, visible = cv2.threshold(ink, MIN_RULE_CONTRAST + estimate_noise(ink), 0, cv2.THRESH_TOZERO)
+    return as_pixels(apply_row_opening(as_pixels(visible), length) > ink // 2)
 
 
 def _discard_word_runs(runs: Pixels, strokes: Pixels, glyph_height: float) -> Pixels:
     """Drop the horizontal runs that are touching glyphs, which have strokes along most of them."""
     components = find_components(runs)
     is_rule = components.widths > MAX_WORD_LENGTH * glyph_height
-    for index, box in enumerate(components.list_boxes()):
+    for index, box in enumerate(list_boxes(components.bounds)):
         if is_rule[index]:
             continue
         region = Box(box.x, box.y.expand(1)).slices
