@@ -1,5 +1,6 @@
 """Reads cropped text lines with Tesseract."""
 
+import re
 import threading
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
@@ -28,6 +29,12 @@ HORIZONTAL_BORDER = 1
 MIN_COVERAGE = 0.7
 # Two readings below this confidence are of a picture, and a third would be no better.
 MIN_LEGIBLE_CONFIDENCE = 45
+# Line widths, in line heights. A reading's cost grows with the width, and a long line is a title
+# or a note in which one wrong character changes no class.
+MAX_THIRD_PASS_ASPECT = 12
+LONG_LINE_ASPECT = 20
+# The first reading of a long line is accepted from this confidence.
+LONG_LINE_CONFIDENCE = 70
 TIME_CHARACTERS = "0123456789:.- AMPampto"
 
 
@@ -157,12 +164,16 @@ def _measure_support(
 
 
 def _is_settled(readings: list[tuple[Word, ...]], image: LineImage) -> bool:
-    """Return whether the last reading is reliable or confirmed, or the line is hopeless."""
+    """Return whether `readings` need no further pass. Two agree whatever their punctuation."""
     scores = [_score_reading(words, image) for words in readings]
+    aspect = image.box.x.length / image.box.y.length
+    if aspect > LONG_LINE_ASPECT and scores[0] >= LONG_LINE_CONFIDENCE:
+        return True
     if len(readings) == 1:
         return scores[0] >= RELIABLE_CONFIDENCE
-    are_equal = len(set(map(_join_words, readings))) == 1
-    return are_equal or not MIN_LEGIBLE_CONFIDENCE <= max(scores) < RELIABLE_CONFIDENCE
+    are_equal = len({re.sub(r"\W", "", _join_words(words)) for words in readings}) == 1
+    is_doubtful = MIN_LEGIBLE_CONFIDENCE <= max(scores) < RELIABLE_CONFIDENCE
+    return are_equal or not is_doubtful or aspect > MAX_THIRD_PASS_ASPECT
 
 
 def _rotate(image: LineImage, quarter_turns: int) -> LineImage:
@@ -182,5 +193,6 @@ def _render_line(ink: Pixels, step: RecognitionPass) -> Pixels:
     darkness = np.clip((values - background) / max(foreground - background, 1), 0, 1)
     lower_rows = darkness[-len(darkness) // 4 :]
     lower_rows[(lower_rows > 0.4).mean(axis=1) > 0.88] = 0
-    border = ((step.vertical_border, step.vertical_border), (HORIZONTAL_BORDER, HORIZONTAL_BORDER))
-    return np.pad(as_pixels(255 - 255 * darkness), border, constant_values=255)
+    border = (step.vertical_border, step.vertical_border, HORIZONTAL_BORDER, HORIZONTAL_BORDER)
+    pixels = as_pixels(255 - 255 * darkness)
+    return as_pixels(cv2.copyMakeBorder(pixels, *border, cv2.BORDER_CONSTANT, value=255))
