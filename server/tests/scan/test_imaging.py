@@ -11,6 +11,8 @@ from lusoma.scan.builtin.imaging.recognition import TextRecognizer
 from lusoma.scan.builtin.imaging.repeats import find_originals
 from lusoma.scan.builtin.imaging.straighten import estimate_homography
 from lusoma.scan.builtin.imaging.survey import survey_text
+from lusoma.scan.builtin.layout.time_labels import resembles_time
+from lusoma.scan.builtin.text import Word
 from tests.scan.layouts import RULED, UNRULED, draw_list, generate_entries
 
 GLYPH_HEIGHT = 17
@@ -34,6 +36,17 @@ def segment_cells(*cells):
 
 def segment_texts(*texts):
     return segment_cells(*((text, "black", "white") for text in texts))
+
+
+def read_lines(recognizer, page):
+    return recognizer.read_lines(page.lines, probes=page.probes, is_time=resembles_time)
+
+
+def read_probed_line(recognizer, printed_text, *, probe_text, probe_confidence):
+    page = segment_texts(printed_text)
+    box = page.lines[0].box
+    page.probes[box] = (Word(probe_text, box.x, probe_confidence),)
+    return read_lines(recognizer, page)[0]
 
 
 def draw_gray_list(style=RULED):
@@ -89,7 +102,7 @@ def test_row_opening_equals_the_general_opening(width):
 
 
 def test_a_rule_divides_neighbouring_text(recognizer):
-    lines = recognizer.read_lines(segment_texts("BSE 4202", "MTH 2203").lines)
+    lines = read_lines(recognizer, segment_texts("BSE 4202", "MTH 2203"))
 
     assert [line.text for line in lines] == ["BSE 4202", "MTH 2203"]
 
@@ -97,7 +110,19 @@ def test_a_rule_divides_neighbouring_text(recognizer):
 def test_reads_light_and_dark_text_side_by_side(recognizer):
     page = segment_cells(("Monday", "white", "navy"), ("Physics", "black", "gold"))
 
-    assert [line.text for line in recognizer.read_lines(page.lines)] == ["Monday", "Physics"]
+    assert [line.text for line in read_lines(recognizer, page)] == ["Monday", "Physics"]
+
+
+def test_a_reliable_probe_is_not_read_again(recognizer):
+    line = read_probed_line(recognizer, "Physics", probe_text="Probed", probe_confidence=95)
+
+    assert line.text == "Probed"
+
+
+def test_a_doubtful_probe_is_read_again(recognizer):
+    line = read_probed_line(recognizer, "Physics", probe_text="Probed", probe_confidence=60)
+
+    assert line.text == "Physics"
 
 
 def test_only_an_identical_line_reuses_a_reading():

@@ -1,7 +1,6 @@
 """Turns an image into a sheet of recognised text lines."""
 
 import re
-from dataclasses import replace
 from itertools import groupby
 from statistics import fmean
 
@@ -29,15 +28,7 @@ def transcribe_image(color: Pixels, recognizer: TextRecognizer) -> Sheet | None:
     page = prepare_page(color, recognizer)
     if page is None:
         return None
-    lines = recognizer.read_lines(page.lines)
-    doubtful_times = [
-        index
-        for index, line in enumerate(lines)
-        if resembles_time(line.text) and not line.is_reliable
-    ]
-    rereadings = recognizer.read_times([page.lines[index] for index in doubtful_times])
-    for index, readings in zip(doubtful_times, rereadings, strict=True):
-        lines[index] = replace(lines[index], alternatives=lines[index].alternatives + readings)
+    lines = recognizer.read_lines(page.lines, probes=page.probes, is_time=resembles_time)
     lines = _resolve_rotated_words(lines, page.lines)
     lines = [part for line in lines for part in _split_at_bars(line, page.separators)]
     lines = [line for line in lines if not _MARK_PATTERN.fullmatch(line.text)]

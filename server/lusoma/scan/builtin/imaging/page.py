@@ -1,6 +1,6 @@
 """Turns an image into an upright page of cropped text lines and separators."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 
 import cv2
 import numpy as np
@@ -19,7 +19,7 @@ from lusoma.scan.builtin.imaging.polarity import (
     estimate_polarity,
     refine_polarity,
 )
-from lusoma.scan.builtin.imaging.recognition import TextRecognizer
+from lusoma.scan.builtin.imaging.recognition import Reading, TextRecognizer
 from lusoma.scan.builtin.imaging.segmentation import (
     LineImage,
     crop_lines,
@@ -35,7 +35,7 @@ from lusoma.scan.builtin.imaging.separators import (
 )
 from lusoma.scan.builtin.imaging.straighten import estimate_homography, warp_image
 from lusoma.scan.builtin.imaging.survey import survey_text
-from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
+from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE, compute_confidence
 
 # The page is scaled until its typical glyph height, in pixels, is in this range.
 MIN_GLYPH_HEIGHT = 16
@@ -59,6 +59,8 @@ class Page:
     color: Pixels
     lines: list[LineImage]
     separators: Separators
+    # The readings of the lines that were sampled to orient the page, by each line's box.
+    probes: dict[Box, Reading] = field(default_factory=dict)
 
 
 def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
@@ -114,14 +116,20 @@ def _extract_ink(gray: Pixels, glyph_height: float) -> Pixels:
 def _turn_upright(page: Page, recognizer: TextRecognizer) -> tuple[float, Page]:
     """Return `page` or its half turn, whichever is more legible, with that legibility."""
     sample = _sample_lines(page.lines)
-    upright = recognizer.measure_legibility(sample[1::3], quarter_turns=0)
-    if upright < RELIABLE_CONFIDENCE:
-        upright = recognizer.measure_legibility(sample, quarter_turns=0)
+    probes = recognizer.probe_lines(sample[1::3], quarter_turns=0)
+    if _measure_legibility(probes) < RELIABLE_CONFIDENCE:
+        remaining = [line for line in sample if line.box not in probes]
+        probes |= recognizer.probe_lines(remaining, quarter_turns=0)
+    upright = _measure_legibility(probes)
     if upright < UPRIGHT_CONFIDENCE:
-        inverted = recognizer.measure_legibility(sample, quarter_turns=2)
+        inverted = _measure_legibility(recognizer.probe_lines(sample, quarter_turns=2))
         if inverted > upright:
             return inverted, _invert_page(page)
-    return upright, page
+    return upright, replace(page, probes=probes)
+
+
+def _measure_legibility(probes: dict[Box, Reading]) -> float:
+    return sum(map(compute_confidence, probes.values())) / max(len(probes), 1)
 
 
 def _invert_page(page: Page) -> Page:

@@ -2,7 +2,7 @@
 
 import re
 import threading
-from collections.abc import Sequence
+from collections.abc import Callable, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, replace
 from typing import cast
@@ -11,12 +11,14 @@ import cv2
 import numpy as np
 from tesserocr import PSM, RIL, PyTessBaseAPI, iterate_level
 
-from lusoma.scan.builtin.geometry import Span
+from lusoma.scan.builtin.geometry import Box, Span
 from lusoma.scan.builtin.imaging.morphology import Pixels, as_pixels, scale_image
 from lusoma.scan.builtin.imaging.repeats import find_originals
 from lusoma.scan.builtin.imaging.segmentation import LineImage
 from lusoma.scan.builtin.imaging.typeface import measure_stroke_width, restore_capitals
 from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE, TextLine, Word, compute_confidence
+
+Reading = tuple[Word, ...]
 
 # tesserocr's stubs give its enumeration members no type.
 SINGLE_LINE = cast(PSM, PSM.SINGLE_LINE)
@@ -68,48 +70,56 @@ class TextRecognizer:
         self._thread_state = threading.local()
         self._executor = ThreadPoolExecutor(thread_count, "tesseract", self._create_engine)
 
-    def read_lines(self, images: Sequence[LineImage]) -> list[TextLine]:
-        """Return one line for each of `images`; an unreadable one has no words."""
+    def read_lines(
+        self,
+        images: Sequence[LineImage],
+        *,
+        probes: Mapping[Box, Reading],
+        is_time: Callable[[str], bool],
+    ) -> list[TextLine]:
+        """Return one line for each of `images`; an unreadable one has no words.
+
+        A line whose box is in `probes` skips the first pass. A doubtful line whose text satisfies
+        `is_time` gets further alternatives, limited to the characters of times.
+        """
+
+        def read_line(image: LineImage) -> TextLine:
+            line = self._read_text(image, probes)
+            if line.is_reliable or not is_time(line.text):
+                return line
+            times = (_join_words(self._recognize(image, step)) for step in TIME_PASSES)
+            return replace(line, alternatives=(*line.alternatives, *times))
+
         originals = find_originals(images)
-        # Widest first, so that no thread is left with a long line while the others are idle.
-        queue = sorted(set(originals), key=lambda index: -images[index].box.x.length)
-        readings = {index: self._executor.submit(self._read_line, images[index]) for index in queue}
+        # Longest first, so that no thread is left with a long line while the others are idle.
+        queue = sorted(set(originals), key=lambda index: -_measure_aspect(images[index]))
+        readings = {index: self._executor.submit(read_line, images[index]) for index in queue}
         return [
             readings[index].result().move_to(image.box)
             for index, image in zip(originals, images, strict=True)
         ]
 
-    def read_times(self, images: Sequence[LineImage]) -> list[tuple[str, ...]]:
-        """Return further readings of each of `images`, limited to the characters of times."""
+    def probe_lines(self, images: Sequence[LineImage], *, quarter_turns: int) -> dict[Box, Reading]:
+        """Return the first-pass reading of each of `images` after `quarter_turns` anticlockwise."""
 
-        def read_time(image: LineImage) -> tuple[str, ...]:
-            return tuple(_join_words(self._recognize(image, step)) for step in TIME_PASSES)
+        def probe_line(image: LineImage) -> tuple[Box, Reading]:
+            return image.box, self._recognize(_rotate(image, quarter_turns), TEXT_PASSES[0])
 
-        return list(self._executor.map(read_time, images))
-
-    def measure_legibility(self, images: Sequence[LineImage], *, quarter_turns: int) -> float:
-        """Return the mean confidence of `images` after `quarter_turns` anticlockwise."""
-
-        def measure_line(image: LineImage) -> float:
-            return compute_confidence(
-                self._recognize(_rotate(image, quarter_turns), TEXT_PASSES[0])
-            )
-
-        return sum(self._executor.map(measure_line, images)) / max(len(images), 1)
+        return dict(self._executor.map(probe_line, images))
 
     def _create_engine(self) -> None:
         self._thread_state.engine = PyTessBaseAPI(
             path=self._tessdata_directory, variables={"tessedit_do_invert": "0"}
         )
 
-    def _read_line(self, image: LineImage) -> TextLine:
+    def _read_text(self, image: LineImage, probes: Mapping[Box, Reading]) -> TextLine:
         if image.is_vertical:
             return self._read_rotated_line(image)
-        readings = []
-        for step in TEXT_PASSES:
-            readings.append(self._recognize(image, step))
+        readings = [probes.get(image.box) or self._recognize(image, TEXT_PASSES[0])]
+        for step in TEXT_PASSES[1:]:
             if _is_settled(readings, image):
                 break
+            readings.append(self._recognize(image, step))
         best, *others = sorted(
             readings, key=lambda words: -_measure_support(words, readings, image)
         )
@@ -129,7 +139,7 @@ class TextRecognizer:
         words = (replace(word, x=image.box.x) for word in max(readings, key=compute_confidence))
         return TextLine(tuple(words), image.box, measure_stroke_width(image.ink))
 
-    def _recognize(self, image: LineImage, step: RecognitionPass) -> tuple[Word, ...]:
+    def _recognize(self, image: LineImage, step: RecognitionPass) -> Reading:
         scale = step.line_height / image.ink.shape[0]
         pixels = _render_line(scale_image(image.ink, scale), step)
         height, width = pixels.shape
@@ -150,23 +160,21 @@ class TextRecognizer:
         return tuple(words)
 
 
-def _score_reading(words: tuple[Word, ...], image: LineImage) -> float:
+def _score_reading(words: Reading, image: LineImage) -> float:
     """Return the confidence of `words`, halved when Tesseract skipped a part of the line."""
     is_complete = words and words[-1].x.high - words[0].x.low > MIN_COVERAGE * image.box.x.length
     return compute_confidence(words) / (1 if is_complete else 2)
 
 
-def _measure_support(
-    words: tuple[Word, ...], readings: list[tuple[Word, ...]], image: LineImage
-) -> float:
+def _measure_support(words: Reading, readings: list[Reading], image: LineImage) -> float:
     agreeing = (other for other in readings if _join_words(other) == _join_words(words))
     return _score_reading(words, image) + sum(_score_reading(other, image) for other in agreeing)
 
 
-def _is_settled(readings: list[tuple[Word, ...]], image: LineImage) -> bool:
+def _is_settled(readings: list[Reading], image: LineImage) -> bool:
     """Return whether `readings` need no further pass. Two agree whatever their punctuation."""
     scores = [_score_reading(words, image) for words in readings]
-    aspect = image.box.x.length / image.box.y.length
+    aspect = _measure_aspect(image)
     if aspect > LONG_LINE_ASPECT and scores[0] >= LONG_LINE_CONFIDENCE:
         return True
     if len(readings) == 1:
@@ -176,11 +184,17 @@ def _is_settled(readings: list[tuple[Word, ...]], image: LineImage) -> bool:
     return are_equal or not is_doubtful or aspect > MAX_THIRD_PASS_ASPECT
 
 
+def _measure_aspect(image: LineImage) -> float:
+    """Return the length of the line in line heights, to which recognition time is proportional."""
+    width, height = image.box.x.length, image.box.y.length
+    return height / width if image.is_vertical else width / height
+
+
 def _rotate(image: LineImage, quarter_turns: int) -> LineImage:
     return replace(image, ink=np.ascontiguousarray(np.rot90(image.ink, quarter_turns)))
 
 
-def _join_words(words: tuple[Word, ...]) -> str:
+def _join_words(words: Reading) -> str:
     return " ".join(word.text for word in words)
 
 
