@@ -2,7 +2,7 @@
 
 import re
 import threading
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, replace
 from typing import cast
@@ -31,13 +31,15 @@ HORIZONTAL_BORDER = 1
 MIN_COVERAGE = 0.7
 # Two readings below this confidence are of a picture, and a third would be no better.
 MIN_LEGIBLE_CONFIDENCE = 45
-# Line widths, in line heights. A reading's cost grows with the width, and a long line is a title
-# or a note in which one wrong character changes no class.
+# Aspects are line lengths in line heights. Long lines cost the most to read again, and are mostly
+# titles and notes rather than codes or times.
 MAX_THIRD_PASS_ASPECT = 12
+# Above this aspect, a first reading is accepted from this confidence.
 LONG_LINE_ASPECT = 20
-# The first reading of a long line is accepted from this confidence.
 LONG_LINE_CONFIDENCE = 70
 TIME_CHARACTERS = "0123456789:.- AMPampto"
+
+_CLOCK_TIME_PATTERN = re.compile(r"\d[:.]\d\d")
 
 
 @dataclass(frozen=True)
@@ -85,7 +87,7 @@ class TextRecognizer:
 
         def read_line(image: LineImage) -> TextLine:
             line = self._read_text(image, probes)
-            if line.is_reliable or not is_time(line.text):
+            if line.is_reliable or not is_time(line.text) or _is_confirmed_time(line):
                 return line
             times = (_join_words(self._recognize(image, step)) for step in TIME_PASSES)
             return replace(line, alternatives=(*line.alternatives, *times))
@@ -131,12 +133,13 @@ class TextRecognizer:
         return TextLine(best, image.box, measure_stroke_width(image.ink), alternatives)
 
     def _read_rotated_line(self, image: LineImage) -> TextLine:
-        readings = [
-            self._recognize(_rotate(image, quarter_turns), step)
-            for quarter_turns in (1, 3)
-            for step in TEXT_PASSES[:2]
-        ]
-        words = (replace(word, x=image.box.x) for word in max(readings, key=compute_confidence))
+        best: Reading = ()
+        for step in TEXT_PASSES[:2]:
+            readings = (self._recognize(_rotate(image, turns), step) for turns in (1, 3))
+            best = max(best, *readings, key=compute_confidence)
+            if compute_confidence(best) >= RELIABLE_CONFIDENCE:
+                break
+        words = (replace(word, x=image.box.x) for word in best)
         return TextLine(tuple(words), image.box, measure_stroke_width(image.ink))
 
     def _recognize(self, image: LineImage, step: RecognitionPass) -> Reading:
@@ -172,16 +175,27 @@ def _measure_support(words: Reading, readings: list[Reading], image: LineImage) 
 
 
 def _is_settled(readings: list[Reading], image: LineImage) -> bool:
-    """Return whether `readings` need no further pass. Two agree whatever their punctuation."""
+    """Return whether `readings` are reliable or confirmed, or a further pass is futile."""
     scores = [_score_reading(words, image) for words in readings]
     aspect = _measure_aspect(image)
     if aspect > LONG_LINE_ASPECT and scores[0] >= LONG_LINE_CONFIDENCE:
         return True
     if len(readings) == 1:
         return scores[0] >= RELIABLE_CONFIDENCE
-    are_equal = len({re.sub(r"\W", "", _join_words(words)) for words in readings}) == 1
+    are_equal = _are_equivalent(map(_join_words, readings))
     is_doubtful = MIN_LEGIBLE_CONFIDENCE <= max(scores) < RELIABLE_CONFIDENCE
     return are_equal or not is_doubtful or aspect > MAX_THIRD_PASS_ASPECT
+
+
+def _is_confirmed_time(line: TextLine) -> bool:
+    """Return whether several passes agree on `line`, and its text separates hours from minutes."""
+    is_confirmed = bool(line.alternatives) and _are_equivalent((line.text, *line.alternatives))
+    return is_confirmed and bool(_CLOCK_TIME_PATTERN.search(line.text))
+
+
+def _are_equivalent(texts: Iterable[str]) -> bool:
+    """Return whether `texts` differ only in punctuation and spaces."""
+    return len({re.sub(r"\W", "", text) for text in texts}) == 1
 
 
 def _measure_aspect(image: LineImage) -> float:
