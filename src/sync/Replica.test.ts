@@ -210,3 +210,22 @@ describe('rejections', () => {
     expect(device.state.rejections).toEqual([]);
   });
 });
+
+describe('the identity of the records', () => {
+  test('is kept for an entity that a save does not change', async () => {
+    const { semester } = device.records;
+
+    await device.editSeededClass({ room: 'LLT9' });
+
+    expect(device.records.semester).toBe(semester);
+  });
+
+  test('is kept when the server confirms a save', async () => {
+    await device.editSeededClass({ room: 'LLT9' });
+    const { records } = device;
+
+    await device.setConnected(true);
+
+    expect(device.records).toBe(records);
+  });
+});

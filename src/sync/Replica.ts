@@ -1,11 +1,10 @@
-import isDeepEqual from 'fast-deep-equal';
 import type { Edit, Records } from '../domain/records';
 import type { Change, PendingWrite, PullResponse, WriteResult } from '../lib/api/types';
 import { clamp } from '../lib/math';
 import { Mutex } from '../lib/mutex';
 import { createObservable, type MutableObservable } from '../lib/observable';
 import type { Services } from '../services/types';
-import { applyChanges, getEditTimestamp, toRecords } from './changes';
+import { applyChanges, getEditTimestamp, reuseEqualLists, toRecords } from './changes';
 import { checkQueueSize, ReplicaStorage } from './ReplicaStorage';
 import type { RecordCache, Rejection, ReplicaState } from './types';
 
@@ -131,9 +130,7 @@ export class Replica {
       const previous = this.state.getValue();
       const next = { ...previous, ...(await persistUpdate(previous)) };
       if (next.cache !== previous.cache || next.queue !== previous.queue) {
-        // The push and the pull after a save both return what the screens already show.
-        const records = getVisibleRecords(next);
-        if (!isDeepEqual(records, this.records.getValue())) this.records.setValue(records);
+        this.records.setValue(reuseEqualLists(this.records.getValue(), getVisibleRecords(next)));
       }
       this.state.setValue(next);
     });

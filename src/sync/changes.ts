@@ -1,4 +1,11 @@
-import { createEmptyRecords, type Edit, type Records, type UpsertChange } from '../domain/records';
+import isDeepEqual from 'fast-deep-equal';
+import {
+  createEmptyRecords,
+  type Edit,
+  type Entity,
+  type Records,
+  type UpsertChange
+} from '../domain/records';
 import type { Change } from '../lib/api/types';
 import type { RecordCache } from './types';
 
@@ -31,6 +38,20 @@ export function toRecords(cache: RecordCache): Records {
     const semesterId = getSemesterId(change);
     const payloads: UpsertChange['payload'][] = records[change.entity];
     if (semesterId === null || semesterIds.has(semesterId)) payloads.push(change.payload);
+  }
+  return records;
+}
+
+/**
+ * Returns `next` with each unchanged list taken from `previous`, or `previous` itself if no list
+ * changed. Subscribers compare by identity, so only the readers of a changed entity render.
+ */
+export function reuseEqualLists(previous: Records, next: Records): Records {
+  let records = previous;
+  for (const entity of Object.keys(next) as Entity[]) {
+    if (!isDeepEqual(previous[entity], next[entity])) {
+      records = { ...records, [entity]: next[entity] };
+    }
   }
   return records;
 }
