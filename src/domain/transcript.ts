@@ -38,7 +38,10 @@ function selectCountedResults(results: CourseResult[]): CourseResult[] {
   );
 }
 
-export function buildTranscript(records: Records, gradeScale: GradeScale): Transcript {
+export function buildTranscript(
+  records: Pick<Records, 'semester' | 'courseResult'>,
+  gradeScale: GradeScale
+): Transcript {
   const resultsBySemester = groupBy(records.courseResult, ({ semesterId }) => semesterId);
   const semesters = sortSemesters(records.semester).map((semester) => {
     const results = sortByMark(resultsBySemester.get(semester.id) ?? []);

@@ -1,5 +1,5 @@
 import { createUpsert, type Profile } from '../domain/records';
-import { usePlanner } from '../store/PlannerProvider';
+import { useProfile } from '../store/PlannerProvider';
 import { useSaveEdits } from './useSaveEdits';
 
 type ProfileUpdate = {
@@ -9,7 +9,7 @@ type ProfileUpdate = {
 };
 
 export function useProfileUpdate(): ProfileUpdate {
-  const { profile } = usePlanner();
+  const profile = useProfile();
   const { saveEdits, saveError } = useSaveEdits();
   return {
     profile,

@@ -1,8 +1,13 @@
 import { useMemo } from 'react';
 import { buildTranscript, type Transcript } from '../domain/transcript';
-import { usePlanner } from '../store/PlannerProvider';
+import { useProfile, useRecords } from '../store/PlannerProvider';
 
 export function useTranscript(): Transcript {
-  const { records, profile } = usePlanner();
-  return useMemo(() => buildTranscript(records, profile.gradeScale), [records, profile]);
+  const semester = useRecords('semester');
+  const courseResult = useRecords('courseResult');
+  const { gradeScale } = useProfile();
+  return useMemo(
+    () => buildTranscript({ semester, courseResult }, gradeScale),
+    [semester, courseResult, gradeScale]
+  );
 }

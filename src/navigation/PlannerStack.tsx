@@ -25,7 +25,7 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<PlannerParamList>();
 
-// Memoised, because its parent renders on every change of a record.
+// Memoised, because its parent renders on every change of the profile.
 export const PlannerStack = memo(function PlannerStack() {
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={linking}>

@@ -3,9 +3,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { FirstSyncScreen } from '../screens/signIn/FirstSyncScreen';
 import { ProfileSetupScreen } from '../screens/signIn/ProfileSetupScreen';
 import { ChatProvider } from '../store/ChatProvider';
-import { PlannerProvider } from '../store/PlannerProvider';
+import { PlannerProvider, useRecords } from '../store/PlannerProvider';
 import { AccountContext, useAccount, useSession } from '../store/SessionProvider';
-import { useObservable, useSelector } from '../store/useObservable';
+import { useSelector } from '../store/useObservable';
 import { PlannerStack } from './PlannerStack';
 import { SignInStack } from './SignInStack';
 
@@ -29,13 +29,12 @@ export function SessionGate() {
 function AccountScreens() {
   const { replica } = useAccount();
   const hasCompletedPull = useSelector(replica.state, ({ progress }) => progress.hasCompletedPull);
-  const records = useObservable(replica.records);
-  const [profile] = records.profile;
+  const [profile] = useRecords('profile');
 
   if (!hasCompletedPull) return <FirstSyncScreen />;
   if (!profile) return <ProfileSetupScreen />;
   return (
-    <PlannerProvider records={records} profile={profile}>
+    <PlannerProvider profile={profile}>
       <ChatProvider>
         <PlannerStack />
       </ChatProvider>

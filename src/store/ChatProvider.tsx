@@ -2,7 +2,7 @@ import { useRef, useState, type PropsWithChildren } from 'react';
 import { buildSnapshot } from '../domain/snapshot';
 import { ApiError } from '../lib/api/errors';
 import { createRequiredContext } from './createRequiredContext';
-import { usePlanner } from './PlannerProvider';
+import { useProfile } from './PlannerProvider';
 import { useServices } from './ServicesContext';
 import { useAccount } from './SessionProvider';
 
@@ -35,8 +35,8 @@ function classifyFailure(error: unknown): ChatFailure {
 /** Holds the messages in memory only. They are gone on sign-out and when the app closes. */
 export function ChatProvider({ children }: PropsWithChildren) {
   const { api, clock } = useServices();
-  const { token, engine } = useAccount();
-  const { records, profile } = usePlanner();
+  const { token, engine, replica } = useAccount();
+  const profile = useProfile();
   const [state, setState] = useState(EMPTY_STATE);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -50,7 +50,7 @@ export function ChatProvider({ children }: PropsWithChildren) {
     ];
     setState({ ...EMPTY_STATE, messages, isWaiting: true });
 
-    const snapshot = buildSnapshot(records, profile, clock.now());
+    const snapshot = buildSnapshot(replica.records.getValue(), profile, clock.now());
     const history = earlierMessages.slice(-HISTORY_LENGTH).map(({ role, text }) => ({
       role,
       text: [...text].slice(0, MAX_HISTORY_TEXT_LENGTH).join('')

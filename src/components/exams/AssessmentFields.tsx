@@ -5,7 +5,7 @@ import type { Course } from '../../domain/courses';
 import { toInstant } from '../../domain/dates';
 import type { AssessmentFormValues } from '../../domain/forms/assessmentForm';
 import { countCharacters, MAX_LENGTHS } from '../../domain/forms/fields';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentCourses } from '../../store/PlannerProvider';
 import { CourseFields } from '../form/CourseFields';
 import { DateField, TimeField, TimeRangeFields } from '../form/DateTimeFields';
 import { TextField } from '../form/TextField';
@@ -13,7 +13,7 @@ import { ReminderOffsetsField } from './ReminderOffsetsField';
 
 export function AssessmentFields() {
   const { t } = useTranslation();
-  const { currentCourses } = usePlanner();
+  const currentCourses = useCurrentCourses();
   const { control } = useFormContext<AssessmentFormValues>();
   const [entity, date, start, dueTime, notes] = useWatch({
     control,

@@ -2,13 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findOverlappingExam, type Assessment } from '../../domain/assessments';
-import { getCourseColor } from '../../domain/courses';
 import { toTimeOfDay } from '../../domain/dates';
 import { formatDate, formatTime, formatTimeRange } from '../../domain/formatting';
 import { getExamPeriod } from '../../domain/occurrences';
 import { createUpsert, type Deadline } from '../../domain/records';
 import { useSaveEdits } from '../../hooks/useSaveEdits';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useDisplayPreferences, useRecords } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import { minHeights, spacing } from '../../theme/tokens';
 import { Checkbox } from '../ui/Checkbox';
@@ -28,16 +27,17 @@ export function AssessmentRow({ assessment }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServices();
-  const { records, profile, currentCourses } = usePlanner();
+  const { use24h } = useDisplayPreferences();
+  const exams = useRecords('exam');
   const { saveEdits, saveError } = useSaveEdits();
   const { entity, record, date, at } = assessment;
   const { id, title, courseCode, reminderOffsetsMin } = record;
 
   const isExam = entity === 'exam';
   const time = isExam
-    ? formatTimeRange(getExamPeriod(record), profile.use24h)
-    : formatTime(toTimeOfDay(at), profile.use24h);
-  const overlappingExam = isExam ? findOverlappingExam(record, records.exam) : undefined;
+    ? formatTimeRange(getExamPeriod(record), use24h)
+    : formatTime(toTimeOfDay(at), use24h);
+  const overlappingExam = isExam ? findOverlappingExam(record, exams) : undefined;
 
   function toggleCompleted(deadline: Deadline) {
     const completedAt = deadline.completedAt ? null : clock.now().toISOString();
@@ -49,9 +49,8 @@ export function AssessmentRow({ assessment }: Props) {
       <Row>
         <Column fill>
           <ListRow
-            leading={<DateTile date={date} color={getCourseColor(currentCourses, courseCode)} />}
+            leading={<DateTile date={date} courseCode={courseCode} />}
             title={title}
-
             trailing={<CountdownTag assessment={assessment} />}
             onPress={() => navigation.navigate('ExamEditor', { id })}
           >

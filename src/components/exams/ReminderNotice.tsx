@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useProfileUpdate } from '../../hooks/useProfileUpdate';
-import { usePlanner } from '../../store/PlannerProvider';
 import { useReconciler } from '../../store/RemindersProvider';
 import { useServices } from '../../store/ServicesContext';
+import { useAccount } from '../../store/SessionProvider';
 import { useObservable } from '../../store/useObservable';
 import { Notice } from '../ui/Notice';
 
@@ -10,7 +10,7 @@ import { Notice } from '../ui/Notice';
 export function ReminderNotice() {
   const { t } = useTranslation();
   const { system } = useServices();
-  const { records } = usePlanner();
+  const { replica } = useAccount();
   const { profile, updateProfile, saveError } = useProfileUpdate();
   const reconciler = useReconciler();
   const permission = useObservable(reconciler.permission);
@@ -32,7 +32,7 @@ export function ReminderNotice() {
     );
   if (hasFailed)
     return renderNotice(t('reminders.failed'), t('common.tryAgain'), () =>
-      reconciler.reconcileReminders(records)
+      reconciler.reconcileReminders(replica.records.getValue())
     );
   return null;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../domain/formatting';
 import { parseMark } from '../../domain/forms/resultForm';
 import { formatPoints, getGrade, isPass, roundMark } from '../../domain/grading';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useProfile } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { Column, Row } from '../ui/Flex';
@@ -15,7 +15,7 @@ import { getMarkHue } from './GradeTile';
 export function GradePreview() {
   const { t } = useTranslation();
   const { colors, hues, tones } = useTheme();
-  const { gradeScale } = usePlanner().profile;
+  const { gradeScale } = useProfile();
   const mark = parseMark(useWatch({ name: 'mark' }));
   const { fill, text } = mark === null ? tones.neutral : hues[getMarkHue(mark)];
 

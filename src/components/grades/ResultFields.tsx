@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { indexCourses, normalizeCourseCode } from '../../domain/courses';
 import { CREDIT_UNIT_RANGE } from '../../domain/forms/resultForm';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useRecords } from '../../store/PlannerProvider';
 import { CourseFields } from '../form/CourseFields';
 import { FieldPair } from '../form/FieldPair';
 import { StepperField } from '../form/StepperField';
@@ -12,7 +12,8 @@ type Props = { semesterId: string };
 /** Offers the semester's timetable courses that have no result yet. */
 export function ResultFields({ semesterId }: Props) {
   const { t } = useTranslation();
-  const { classEntry, courseResult } = usePlanner().records;
+  const classEntry = useRecords('classEntry');
+  const courseResult = useRecords('courseResult');
   const gradedCodes = courseResult
     .filter((result) => result.semesterId === semesterId)
     .map(({ courseCode }) => normalizeCourseCode(courseCode));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../domain/formatting';
 import { formatPoints, getGrade, isPass } from '../../domain/grading';
 import type { CourseResult } from '../../domain/records';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useProfile } from '../../store/PlannerProvider';
 import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { Tag, TagGroup } from '../ui/Tag';
@@ -15,7 +15,7 @@ type Props = { result: CourseResult; isCounted: boolean };
 export function ResultRow({ result, isCounted }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { gradeScale } = usePlanner().profile;
+  const { gradeScale } = useProfile();
   const { id, semesterId, courseCode, courseName, creditUnits, mark, isRetake } = result;
 
   const figures = (

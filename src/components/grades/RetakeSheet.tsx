@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CourseResult } from '../../domain/records';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useRecords } from '../../store/PlannerProvider';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Sheet } from '../ui/Sheet';
@@ -10,7 +10,7 @@ type Props = { otherAttempt: CourseResult; onAnswer: (isRetake: boolean) => void
 /** Dismissing the question counts both attempts. */
 export function RetakeSheet({ otherAttempt: { courseCode, mark, semesterId }, onAnswer }: Props) {
   const { t } = useTranslation();
-  const semester = usePlanner().records.semester.find(({ id }) => id === semesterId);
+  const semester = useRecords('semester').find(({ id }) => id === semesterId);
   const title = t('grades.retake.title');
   return (
     <Sheet isOpen onClose={() => onAnswer(false)} title={title} isTitleHidden>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GridPlacement } from '../../domain/gridLayout';
 import type { Occurrence } from '../../domain/occurrences';
 import { useOpenOccurrence } from '../../hooks/useOpenOccurrence';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentCourses, useProfile } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { radii } from '../../theme/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -20,7 +20,8 @@ type Props = GridPlacement<Occurrence> & {
 
 export function GridBlock({ item: occurrence, columnIndex, columnCount, mode, getOffset }: Props) {
   const { hues, cancelledHue } = useTheme();
-  const { currentCourses, profile } = usePlanner();
+  const currentCourses = useCurrentCourses();
+  const profile = useProfile();
   const openOccurrence = useOpenOccurrence();
   const text = describeOccurrence(occurrence, currentCourses);
   const hue = occurrence.isCancelled ? cancelledHue : hues[text.hue];

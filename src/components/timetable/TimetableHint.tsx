@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../domain/dates';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentClasses, useCurrentSemester } from '../../store/PlannerProvider';
 import { describePhase } from '../semesters/describePhase';
 import { Notice } from '../ui/Notice';
 
@@ -11,7 +11,8 @@ type Props = { dates: IsoDate[] };
 export function TimetableHint({ dates }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentSemester, currentClasses } = usePlanner();
+  const currentSemester = useCurrentSemester();
+  const currentClasses = useCurrentClasses();
 
   if (!currentSemester) {
     const action = {

@@ -8,7 +8,7 @@ import { addDays, getWeekRange, listDates, toTimeOfDay, type IsoDate } from '../
 import { formatTime, joinDetails } from '../../domain/formatting';
 import { listOccurrences } from '../../domain/occurrences';
 import { useToday } from '../../hooks/useClock';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useProfile } from '../../store/PlannerProvider';
 import { spacing } from '../../theme/tokens';
 import { Chip, ChipStrip } from '../ui/Chip';
 import { Column } from '../ui/Flex';
@@ -24,7 +24,8 @@ type Props = { focus: { date: IsoDate; minute: number } | undefined };
 export function TimetableView({ focus }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records, profile } = usePlanner();
+  const records = useAllRecords();
+  const profile = useProfile();
   const today = useToday();
   const [mode, setMode] = useState<TimetableMode>('week');
   // Null follows today's date.

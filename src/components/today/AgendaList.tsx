@@ -4,7 +4,7 @@ import { findFeaturedClass, findFreeGaps } from '../../domain/agenda';
 import { formatDuration } from '../../domain/formatting';
 import type { Occurrence } from '../../domain/occurrences';
 import { useOpenOccurrence } from '../../hooks/useOpenOccurrence';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentCourses, useProfile } from '../../store/PlannerProvider';
 import { getSolidColor } from '../../theme/colors';
 import { buildOccurrenceLabel, describeOccurrence } from '../timetable/describeOccurrence';
 import { Stripes } from '../timetable/Stripes';
@@ -24,7 +24,8 @@ type Props = {
 
 export function AgendaList({ title, occurrences, minuteOfDay = Infinity }: Props) {
   const { t } = useTranslation();
-  const { currentCourses, profile } = usePlanner();
+  const currentCourses = useCurrentCourses();
+  const profile = useProfile();
   const openOccurrence = useOpenOccurrence();
   const freeGaps = findFreeGaps(occurrences);
   const nextClass = findFeaturedClass(

@@ -5,7 +5,7 @@ import { countDays, getMinuteOfDay, type IsoDate } from '../../domain/dates';
 import { formatDate } from '../../domain/formatting';
 import { listOccurrences } from '../../domain/occurrences';
 import { useNow } from '../../hooks/useClock';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useCurrentSemester } from '../../store/PlannerProvider';
 import { NoSemesterState } from '../semesters/NoSemesterState';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -18,7 +18,8 @@ type Props = { today: IsoDate };
 
 export function DayOverview({ today }: Props) {
   const { t } = useTranslation();
-  const { records, currentSemester } = usePlanner();
+  const records = useAllRecords();
+  const currentSemester = useCurrentSemester();
   const minuteOfDay = getMinuteOfDay(useNow());
   const occurrences = useMemo(
     () => listOccurrences(records, { startDate: today, endDate: today }),
@@ -58,7 +59,7 @@ export function DayOverview({ today }: Props) {
 
 function NextClassDay({ today }: Props) {
   const { t } = useTranslation();
-  const { records } = usePlanner();
+  const records = useAllRecords();
   const occurrences = useMemo(() => {
     const date = findNextClassDate(records, today);
     return date ? listOccurrences(records, { startDate: date, endDate: date }) : [];

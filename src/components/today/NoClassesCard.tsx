@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../domain/dates';
 import type { Semester } from '../../domain/records';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentClasses } from '../../store/PlannerProvider';
 import { describePhase } from '../semesters/describePhase';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ type Props = { semester: Semester; today: IsoDate };
 export function NoClassesCard({ semester, today }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasTimetable = usePlanner().currentClasses.length > 0;
+  const hasTimetable = useCurrentClasses().length > 0;
   const hasEnded = today > semester.endDate;
   const message =
     describePhase(semester, today) ??

@@ -20,14 +20,14 @@ import { createDelete, type Deadline, type Exam } from '../../domain/records';
 import { findSemesterForDate } from '../../domain/semesters';
 import { useToday } from '../../hooks/useClock';
 import { useEditor } from '../../hooks/useEditor';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useCurrentCourses, useCurrentSemester } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../types';
 
 const ENTITIES = ['exam', 'deadline'] as const;
 
 export function ExamEditorScreen({ route: { params } }: ScreenProps<'ExamEditor'>) {
-  const { records } = usePlanner();
+  const records = useAllRecords();
   return (
     <RecordLoader id={params.id} records={[...records.exam, ...records.deadline]}>
       {(record) => <AssessmentEditor record={record} initialEntity={params.entity ?? 'exam'} />}
@@ -41,7 +41,9 @@ function AssessmentEditor({ record, initialEntity }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock, createId } = useServices();
-  const { records, currentSemester, currentCourses } = usePlanner();
+  const records = useAllRecords();
+  const currentSemester = useCurrentSemester();
+  const currentCourses = useCurrentCourses();
   const blankValues = createAssessmentValues(
     addDays(useToday(), 1),
     getLastUsedOffsets(records[initialEntity])

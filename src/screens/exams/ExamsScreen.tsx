@@ -9,14 +9,14 @@ import { Column } from '../../components/ui/Flex';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useAssessments } from '../../hooks/useAssessments';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester } from '../../store/PlannerProvider';
 import type { ScreenProps } from '../types';
 import { formatRecordCounts } from '../../domain/formatting';
 
 export function ExamsScreen({ route }: Pick<ScreenProps<'Exams'>, 'route'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentSemester } = usePlanner();
+  const currentSemester = useCurrentSemester();
   const { upcoming, past } = useAssessments();
   const isPast = route.params?.isPast ?? false;
   const assessments = isPast ? past : upcoming;

@@ -13,12 +13,14 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Typography } from '../../components/ui/Typography';
 import { listCgpaHistory, sortByMark } from '../../domain/transcript';
 import { useTranscript } from '../../hooks/useTranscript';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useCurrentSemester, useProfile } from '../../store/PlannerProvider';
 import type { ScreenProps } from '../types';
 
 export function AnalyticsScreen({ navigation }: ScreenProps<'Analytics'>) {
   const { t } = useTranslation();
-  const { records, profile, currentSemester } = usePlanner();
+  const records = useAllRecords();
+  const profile = useProfile();
+  const currentSemester = useCurrentSemester();
   const transcript = useTranscript();
   const [best, ...otherResults] = sortByMark(transcript.countedResults);
   const weakest = otherResults.at(-1);

@@ -15,13 +15,13 @@ import { joinDetails } from '../../domain/formatting';
 import { getGpaChange } from '../../domain/transcript';
 import { useSyncControl } from '../../hooks/useManualSync';
 import { useTranscript } from '../../hooks/useTranscript';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester } from '../../store/PlannerProvider';
 
 export function GradesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const syncControl = useSyncControl();
-  const { currentSemester } = usePlanner();
+  const currentSemester = useCurrentSemester();
   const transcript = useTranscript();
   const [chosenId, setChosenId] = useState<string | null>(null);
 

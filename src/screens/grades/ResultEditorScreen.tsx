@@ -18,13 +18,13 @@ import {
 } from '../../domain/forms/resultForm';
 import { createDelete, type CourseResult } from '../../domain/records';
 import { useEditor } from '../../hooks/useEditor';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useRecords } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../types';
 
 export function ResultEditorScreen({ route: { params } }: ScreenProps<'ResultEditor'>) {
   return (
-    <RecordLoader id={params.id} records={usePlanner().records.courseResult}>
+    <RecordLoader id={params.id} records={useRecords('courseResult')}>
       {(result) => <ResultEditor result={result} semesterId={params.semesterId} />}
     </RecordLoader>
   );
@@ -37,7 +37,7 @@ type Props = { result: CourseResult | undefined; semesterId: string };
 function ResultEditor({ result, semesterId }: Props) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const allResults = usePlanner().records.courseResult;
+  const allResults = useRecords('courseResult');
   const editor = useEditor(toResultValues(result, allResults), validateResultForm);
   const { form } = editor;
   // Set while the retake question is open.

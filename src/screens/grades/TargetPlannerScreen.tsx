@@ -14,11 +14,11 @@ import { DEGREE_CLASSES, formatGpa, getDegreeProgress } from '../../domain/gradi
 import { planTarget } from '../../domain/targets';
 import { useTranscript } from '../../hooks/useTranscript';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useProfile } from '../../store/PlannerProvider';
 
 export function TargetPlannerScreen() {
   const { t } = useTranslation();
-  const { gradeScale } = usePlanner().profile;
+  const { gradeScale } = useProfile();
   const transcript = useTranscript();
   const defaultClass = getDegreeProgress(transcript.cgpa ?? 0).nextClass ?? DEGREE_CLASSES[0];
   const form = useValidatedForm(

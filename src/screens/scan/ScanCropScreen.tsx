@@ -13,7 +13,7 @@ import { Typography } from '../../components/ui/Typography';
 import { FULL_CROP, getRotatedSize, rotateCrop, toPixelRect } from '../../domain/crop';
 import { proposeClasses } from '../../domain/scanReview';
 import { useTimetableScan } from '../../hooks/useTimetableScan';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentClasses, useCurrentSemester } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import { useTheme } from '../../store/ThemeProvider';
 import { fixedColors } from '../../theme/colors';
@@ -25,7 +25,8 @@ export function ScanCropScreen({ navigation, route }: ScreenProps<'ScanCrop'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { createId } = useServices();
-  const { currentSemester, currentClasses } = usePlanner();
+  const currentSemester = useCurrentSemester();
+  const currentClasses = useCurrentClasses();
   const { stage, scanPhoto, cancelScan } = useTimetableScan(photo);
   const [box, setBox] = useState(FULL_CROP);
   const [rotationDegrees, setRotationDegrees] = useState(0);

@@ -18,14 +18,15 @@ import { useToday } from '../../hooks/useClock';
 import { useGuardedSave } from '../../hooks/useGuardedSave';
 import { useShowInTimetable } from '../../hooks/useShowInTimetable';
 import { groupBy, sortBy, toggleItem } from '../../lib/collections';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentClasses, useCurrentSemester } from '../../store/PlannerProvider';
 import type { ScreenProps } from '../types';
 
 export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'>) {
   const { proposals } = route.params;
   const { t } = useTranslation();
   const today = useToday();
-  const { currentClasses, currentSemester } = usePlanner();
+  const currentClasses = useCurrentClasses();
+  const currentSemester = useCurrentSemester();
   const showInTimetable = useShowInTimetable();
   const { guard, saveAndClose, saveError } = useGuardedSave(proposals.length > 0);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);

@@ -12,13 +12,14 @@ import {
 import { replaceProposal } from '../../domain/scanReview';
 import { useToday } from '../../hooks/useClock';
 import { useEditor } from '../../hooks/useEditor';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentClasses, useCurrentSemester } from '../../store/PlannerProvider';
 import type { ScreenProps } from '../types';
 
 export function ScanRowEditorScreen({ navigation, route }: ScreenProps<'ScanRowEditor'>) {
   const { proposals, proposal } = route.params;
   const { t } = useTranslation();
-  const { currentClasses, currentSemester } = usePlanner();
+  const currentClasses = useCurrentClasses();
+  const currentSemester = useCurrentSemester();
   const editor = useEditor(
     toEntryValues(proposal, createEntryValues(useToday(), proposal.color)),
     (values) => validateEntryForm(values, currentSemester)

@@ -12,7 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useSyncState';
 import type { PhotoSource } from '../../services/types';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../types';
 
@@ -25,7 +25,7 @@ const TIPS = [
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { photoPicker, system } = useServices();
-  const { currentSemester } = usePlanner();
+  const currentSemester = useCurrentSemester();
   const isOffline = useIsOffline();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const { runAction, error } = useAsyncAction(() => t('scan.failed'));

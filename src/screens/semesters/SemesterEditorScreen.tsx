@@ -16,13 +16,18 @@ import {
 import { createDelete, createUpsert, type Semester } from '../../domain/records';
 import { useToday } from '../../hooks/useClock';
 import { useEditor } from '../../hooks/useEditor';
-import { usePlanner } from '../../store/PlannerProvider';
+import {
+  useAllRecords,
+  useCurrentSemester,
+  useProfile,
+  useRecords
+} from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../types';
 
 export function SemesterEditorScreen({ route }: ScreenProps<'SemesterEditor'>) {
   return (
-    <RecordLoader id={route.params.id} records={usePlanner().records.semester}>
+    <RecordLoader id={route.params.id} records={useRecords('semester')}>
       {(semester) => <SemesterEditor semester={semester} />}
     </RecordLoader>
   );
@@ -35,7 +40,9 @@ type Props = { semester: Semester | undefined };
 function SemesterEditor({ semester }: Props) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const { records, profile, currentSemester } = usePlanner();
+  const records = useAllRecords();
+  const profile = useProfile();
+  const currentSemester = useCurrentSemester();
   const today = useToday();
   const hasOtherCurrent = currentSemester !== null && currentSemester.id !== semester?.id;
   // A new semester takes over from one that has ended.

@@ -13,14 +13,14 @@ import { formatDateRange } from '../../domain/formatting';
 import { formatGpa } from '../../domain/grading';
 import type { SemesterSummary } from '../../domain/transcript';
 import { useTranscript } from '../../hooks/useTranscript';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import type { ScreenProps } from '../types';
 
 export function SemestersScreen({ navigation }: ScreenProps<'Semesters'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { currentSemester } = usePlanner();
+  const currentSemester = useCurrentSemester();
   const summaries = [...useTranscript().semesters].reverse();
 
   function renderSemester({ semester, gpa }: SemesterSummary) {

@@ -10,13 +10,15 @@ import { Typography } from '../../components/ui/Typography';
 import { buildCalendar } from '../../domain/calendarExport';
 import { buildRecordsJson, buildResultsCsv } from '../../domain/dataExport';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useCurrentSemester, useProfile } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 
 export function ExportScreen() {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { records, profile, currentSemester } = usePlanner();
+  const records = useAllRecords();
+  const profile = useProfile();
+  const currentSemester = useCurrentSemester();
   const { runAction, error } = useAsyncAction(() => t('settings.export.failed'));
 
   function shareFile(name: string, mimeType: string, content: string) {

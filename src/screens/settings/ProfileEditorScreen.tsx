@@ -8,11 +8,11 @@ import {
 } from '../../domain/forms/profileForm';
 import { createUpsert } from '../../domain/records';
 import { useEditor } from '../../hooks/useEditor';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useProfile } from '../../store/PlannerProvider';
 
 export function ProfileEditorScreen() {
   const { t } = useTranslation();
-  const { profile } = usePlanner();
+  const profile = useProfile();
   const editor = useEditor(cleanProfileValues(profile), validateProfileForm);
 
   function saveProfile(values: ProfileFormValues) {

@@ -14,7 +14,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { Typography } from '../../components/ui/Typography';
 import { useSyncState } from '../../hooks/useSyncState';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useProfile } from '../../store/PlannerProvider';
 import { useAccount } from '../../store/SessionProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import type { ScreenProps } from '../types';
@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { email } = useAccount();
-  const { profile } = usePlanner();
+  const profile = useProfile();
   const syncState = useSyncState();
   const [isSyncSheetOpen, setIsSyncSheetOpen] = useState(false);
 

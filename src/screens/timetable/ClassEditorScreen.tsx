@@ -31,14 +31,14 @@ import { useToday } from '../../hooks/useClock';
 import { useEditor } from '../../hooks/useEditor';
 import { useShowInTimetable } from '../../hooks/useShowInTimetable';
 import { toggleItem } from '../../lib/collections';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useAllRecords, useCurrentClasses, useCurrentSemester } from '../../store/PlannerProvider';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../types';
 
 const KINDS: EntryKind[] = ['class', 'work', 'personal'];
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>) {
-  const { records } = usePlanner();
+  const records = useAllRecords();
   return (
     <RecordLoader id={route.params.id} records={[...records.classEntry, ...records.personalEvent]}>
       {(entry) => <EntryEditor {...route.params} entry={entry} />}
@@ -53,7 +53,8 @@ type Props = ScreenProps<'ClassEditor'>['route']['params'] & {
 function EntryEditor({ entry, startMinute, ...params }: Props) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const { currentSemester, currentClasses } = usePlanner();
+  const currentSemester = useCurrentSemester();
+  const currentClasses = useCurrentClasses();
   const showInTimetable = useShowInTimetable();
   const today = useToday();
   const date = params.date ?? today;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { TabLayout } from '../../components/layout/TabLayout';
 import { TimetableView } from '../../components/timetable/TimetableView';
 import { Chip } from '../../components/ui/Chip';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester } from '../../store/PlannerProvider';
 import type { ScreenProps } from '../types';
 
 export function TimetableScreen({ route }: Pick<ScreenProps<'Timetable'>, 'route'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentSemester } = usePlanner();
+  const currentSemester = useCurrentSemester();
   return (
     <TabLayout
       title={t('common.tabs.Timetable')}

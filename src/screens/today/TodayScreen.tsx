@@ -9,14 +9,15 @@ import { formatDate, joinDetails } from '../../domain/formatting';
 import { getWeekNumber } from '../../domain/semesters';
 import { useToday } from '../../hooks/useClock';
 import { useSyncControl } from '../../hooks/useManualSync';
-import { usePlanner } from '../../store/PlannerProvider';
+import { useCurrentSemester, useProfile } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { currentSemester, profile } = usePlanner();
+  const currentSemester = useCurrentSemester();
+  const profile = useProfile();
   const today = useToday();
   const syncControl = useSyncControl();
   const weekNumber = currentSemester && getWeekNumber(currentSemester, today, profile.weekStart);
