@@ -1,15 +1,13 @@
 import { useRef, useState } from 'react';
 
-type AsyncAction = {
+export type AsyncAction = {
   /** Resolves with whether `action` succeeded. A call during another action is ignored. */
   runAction: (action: () => Promise<void>) => Promise<boolean>;
-  isBusy: boolean;
   /** The message for the last action, if it failed. */
   error: string | null;
 };
 
 export function useAsyncAction(describeError: (error: unknown) => string): AsyncAction {
-  const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
   // State changes too late to stop the second tap of a double tap.
   const isBusyRef = useRef(false);
@@ -17,7 +15,6 @@ export function useAsyncAction(describeError: (error: unknown) => string): Async
   async function runAction(action: () => Promise<void>): Promise<boolean> {
     if (isBusyRef.current) return false;
     isBusyRef.current = true;
-    setIsBusy(true);
     setError(null);
     try {
       await action();
@@ -27,9 +24,8 @@ export function useAsyncAction(describeError: (error: unknown) => string): Async
       return false;
     } finally {
       isBusyRef.current = false;
-      setIsBusy(false);
     }
   }
 
-  return { runAction, isBusy, error };
+  return { runAction, error };
 }

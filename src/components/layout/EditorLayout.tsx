@@ -45,7 +45,7 @@ export function EditorLayout<T extends FieldValues>({
         primary={{
           label: t('common.save'),
           disabled: isSaveDisabled,
-          onPress: editor.form.handleSubmit((values) => onSave(values))
+          onPress: () => editor.submitForm(onSave)
         }}
       />
     </>

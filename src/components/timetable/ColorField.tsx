@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useFormField';
@@ -9,7 +10,7 @@ import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-export function ColorField() {
+export const ColorField = memo(function ColorField() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { value, setValue } = useFormField<string>('color');
@@ -40,7 +41,7 @@ export function ColorField() {
       </Row>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { width: '16.6%', alignItems: 'center', paddingVertical: spacing.xxs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWeekday, type IsoDate } from '../../domain/dates';
 import { moveToWeekday } from '../../domain/forms/entryForm';
@@ -15,7 +16,7 @@ type Props = {
   openEndText: string;
 };
 
-export function ScheduleFields({ openEndText }: Props) {
+export const ScheduleFields = memo(function ScheduleFields({ openEndText }: Props) {
   const { t } = useTranslation();
   const weekday = useFormField<number>('weekday');
   const firstDate = useFormField<IsoDate>('firstDate');
@@ -59,4 +60,4 @@ export function ScheduleFields({ openEndText }: Props) {
       )}
     </>
   );
-}
+});

@@ -6,7 +6,7 @@ import { StackLayout } from '../../components/layout/StackLayout';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useIsOffline } from '../../hooks/useSyncState';
 import { useAccount, useSessionManager } from '../../store/SessionProvider';
 import type { ScreenProps } from '../types';
@@ -16,7 +16,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const account = useAccount();
   const sessionManager = useSessionManager();
   const isOffline = useIsOffline();
-  const { runAction, isBusy, error } = useAsyncAction(() => t('settings.deletion.failed'));
+  const { runAction, isBusy, error } = useBusyAction(() => t('settings.deletion.failed'));
   const form = useForm({ defaultValues: { confirmation: '' } });
   const word = t('settings.deletion.word');
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });

@@ -11,7 +11,7 @@ import { Column } from '../../components/ui/Flex';
 import { Notice } from '../../components/ui/Notice';
 import { TextButton } from '../../components/ui/TextButton';
 import { Typography } from '../../components/ui/Typography';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { ApiError } from '../../lib/api/errors';
 import { useServices } from '../../store/ServicesContext';
@@ -28,7 +28,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { api } = useServices();
   const sessionManager = useSessionManager();
   const [code, setCode] = useState('');
-  const { runAction, isBusy, error } = useAsyncAction(describeSignInError);
+  const { runAction, isBusy, error } = useBusyAction(describeSignInError);
   const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   async function handleChange(digits: string) {

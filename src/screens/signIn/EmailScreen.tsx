@@ -12,7 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Typography } from '../../components/ui/Typography';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { normalizeEmail, validateEmailForm } from '../../domain/forms/emailForm';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useServices } from '../../store/ServicesContext';
 import { useSession } from '../../store/SessionProvider';
@@ -27,7 +27,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const session = useSession();
   const ended = session.status === 'signedOut' ? session : null;
   const form = useValidatedForm({ email: ended?.email ?? '' }, validateEmailForm);
-  const { runAction, isBusy, error } = useAsyncAction(describeSignInError);
+  const { runAction, isBusy, error } = useBusyAction(describeSignInError);
 
   const sendCode = form.handleSubmit(async (values) => {
     const email = normalizeEmail(values.email);
