@@ -28,8 +28,14 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 const REFERENCE_DATE = '2001-01-01';
 
+// `format` parses its pattern on each call, and a grid or list repeats the same few dates.
+const formattedDates = new Map<string, string>();
+
 export function formatDate(date: IsoDate, style: DateStyle): string {
-  return format(toInstant(date), DATE_PATTERNS[style]);
+  const key = `${date}/${style}`;
+  const text = formattedDates.get(key) ?? format(toInstant(date), DATE_PATTERNS[style]);
+  formattedDates.set(key, text);
+  return text;
 }
 
 export function formatWeekday(weekday: number, style: DateStyle = 'weekday'): string {

@@ -5,6 +5,7 @@ import {
   isInRange,
   listDates,
   MINUTES_PER_DAY,
+  toInstant,
   toIsoDate,
   toMinutes,
   toTimeOfDay,
@@ -41,7 +42,7 @@ export function listOccurrences(records: Records, range: DateRange): Occurrence[
     ...records.personalEvent.flatMap((record) =>
       expandEntry({ entity: 'personalEvent', record }, null, range)
     ),
-    ...records.exam.flatMap((record) =>
+    ...filterExamsByRange(records.exam, range).flatMap((record) =>
       splitByDay({ entity: 'exam', record }, getExamPeriod(record), range)
     )
   ];
@@ -63,6 +64,15 @@ export function getExamPeriod(exam: Pick<Exam, 'startsAt' | 'endsAt'>): Period {
     endDate: toIsoDate(endsAt),
     end: toTimeOfDay(endsAt)
   };
+}
+
+/** Compares timestamps, which is cheaper than converting each exam to local dates. */
+function filterExamsByRange(exams: Exam[], { startDate, endDate }: DateRange): Exam[] {
+  const startMs = toInstant(startDate).getTime();
+  const endMs = toInstant(addDays(endDate, 1)).getTime();
+  return exams.filter(
+    ({ startsAt, endsAt }) => Date.parse(endsAt) > startMs && Date.parse(startsAt) < endMs
+  );
 }
 
 function areOverlapping(first: MinuteRange, second: MinuteRange): boolean {
