@@ -2,6 +2,7 @@ import { App } from '../../src/App';
 import { PickerContext } from '../../src/components/ui/PlatformPicker';
 import { findApiUrl } from '../apiUrl';
 import { BrowserPicker } from './BrowserPicker';
+import { suppressDragClicks } from './dragClicks';
 import { NotificationBanner } from './NotificationBanner';
 import { createBrowserServices } from './services';
 
@@ -19,6 +20,7 @@ const PHONE_FRAME_CSS = `
 `;
 
 const services = createBrowserServices(findApiUrl(window.location.href));
+suppressDragClicks();
 
 export function BrowserPreview() {
   return (
