@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 import { findOverlappingExam, type Assessment } from '../../domain/assessments';
 import { toTimeOfDay } from '../../domain/dates';
@@ -23,7 +25,8 @@ import { DateTile } from './DateTile';
 
 type Props = { assessment: Assessment };
 
-export function AssessmentRow({ assessment }: Props) {
+// Props are compared by value, because a save or a clock tick rebuilds all assessments.
+export const AssessmentRow = memo(function AssessmentRow({ assessment }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServices();
@@ -94,7 +97,7 @@ export function AssessmentRow({ assessment }: Props) {
       <Notice message={saveError} />
     </Column>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   checkbox: {
