@@ -31,6 +31,13 @@ export function listAssessments(records: Pick<Records, 'exam' | 'deadline'>): As
   );
 }
 
+export function listOpenDeadlines(deadlines: Deadline[]): Assessment[] {
+  return listAssessments({
+    exam: [],
+    deadline: deadlines.filter(({ completedAt }) => completedAt === null)
+  });
+}
+
 /** An exam is upcoming until it ends, and a deadline until it is completed. */
 export function isUpcoming({ entity, record }: Assessment, now: Date): boolean {
   return entity === 'exam'

@@ -9,12 +9,15 @@ type LayoutSize = {
 
 /** Measures the view whose `onLayout` is `handleLayout`. Both sizes are 0 until then. */
 export function useLayoutSize(): LayoutSize {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen under another one reports an empty layout.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    if (layout.width === 0) return;
+    setWidth(layout.width);
+    setHeight(layout.height);
   }
 
-  return { ...size, handleLayout };
+  return { width, height, handleLayout };
 }

@@ -8,6 +8,9 @@ import { toInstant } from '../../src/domain/dates';
 // Each round runs the promises and renders that the previous one started.
 const IDLE_ROUND_COUNT = 4;
 
+// The navigator freezes a hidden tab after two short timers.
+const FREEZE_DELAY_MS = 100;
+
 type Name = string | RegExp;
 
 export async function waitForIdle(): Promise<void> {
@@ -16,6 +19,11 @@ export async function waitForIdle(): Promise<void> {
 
 export function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function waitForFreeze(): Promise<void> {
+  await advanceTime(FREEZE_DELAY_MS);
+  await waitForIdle();
 }
 
 /** Runs `action`, and waits for everything that it starts. */

@@ -8,8 +8,10 @@ import { assignColumns, type HourRange } from '../../domain/gridLayout';
 import type { Occurrence } from '../../domain/occurrences';
 import { useToday } from '../../hooks/useClock';
 import { clamp } from '../../lib/math';
+import { useCurrentCourses } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { Column } from '../ui/Flex';
+import { describeOccurrence } from './describeOccurrence';
 import { GridBlock } from './GridBlock';
 import type { TimetableMode } from './gridMetrics';
 import { NowLine } from './NowLine';
@@ -19,12 +21,22 @@ type Props = HourRange & {
   occurrences: Occurrence[];
   mode: TimetableMode;
   hourHeight: number;
+  width: number;
 };
 
-export function DayColumn({ date, occurrences, mode, startHour, endHour, hourHeight }: Props) {
+export function DayColumn({
+  date,
+  occurrences,
+  mode,
+  startHour,
+  endHour,
+  hourHeight,
+  width
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const courses = useCurrentCourses();
   const isToday = useToday() === date;
   const pressedHourRef = useRef(startHour);
   const getOffset = (minuteOfDay: number) => (minuteOfDay / 60 - startHour) * hourHeight;
@@ -53,7 +65,15 @@ export function DayColumn({ date, occurrences, mode, startHour, endHour, hourHei
         ]}
       />
       {assignColumns(occurrences).map((placement) => (
-        <GridBlock key={placement.item.key} {...placement} mode={mode} getOffset={getOffset} />
+        <GridBlock
+          key={placement.item.record.id}
+          {...placement}
+          text={describeOccurrence(placement.item, courses)}
+          mode={mode}
+          dayWidth={width}
+          startOffset={getOffset(placement.item.startMinute)}
+          endOffset={getOffset(placement.item.endMinute)}
+        />
       ))}
       {isToday && <NowLine gridHeight={getOffset(endHour * 60)} getOffset={getOffset} />}
     </Column>

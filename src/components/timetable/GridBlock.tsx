@@ -1,70 +1,100 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import isDeepEqual from 'fast-deep-equal';
 import type { GridPlacement } from '../../domain/gridLayout';
 import type { Occurrence } from '../../domain/occurrences';
 import { useOpenOccurrence } from '../../hooks/useOpenOccurrence';
-import { useCurrentCourses, useProfile } from '../../store/PlannerProvider';
+import { useDisplayPreferences } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 import { radii } from '../../theme/tokens';
 import { Touchable } from '../ui/Touchable';
-import { DayBlockContent, WeekBlockContent } from './BlockContent';
-import { buildOccurrenceLabel, describeOccurrence } from './describeOccurrence';
+import { DayBlockContent } from './DayBlockContent';
+import {
+  abbreviateOccurrence,
+  buildOccurrenceLabel,
+  type OccurrenceText
+} from './describeOccurrence';
 import type { TimetableMode } from './gridMetrics';
 import { Stripes } from './Stripes';
+import { WeekBlockContent } from './WeekBlockContent';
 
-const MIN_BLOCK_HEIGHT = 22;
+const MIN_SLOT_HEIGHT = 22;
+const HORIZONTAL_GAP = 3;
+const VERTICAL_GAP = 2;
 
 type Props = GridPlacement<Occurrence> & {
+  text: OccurrenceText;
   mode: TimetableMode;
-  getOffset: (minuteOfDay: number) => number;
+  dayWidth: number;
+  startOffset: number;
+  endOffset: number;
 };
 
-export function GridBlock({ item: occurrence, columnIndex, columnCount, mode, getOffset }: Props) {
+// Props are compared by value, because each save rebuilds all occurrences.
+export const GridBlock = memo(function GridBlock({
+  item: occurrence,
+  columnIndex,
+  columnCount,
+  text,
+  mode,
+  dayWidth,
+  startOffset,
+  endOffset
+}: Props) {
   const { hues, cancelledHue } = useTheme();
-  const currentCourses = useCurrentCourses();
-  const profile = useProfile();
+  const { use24h } = useDisplayPreferences();
   const openOccurrence = useOpenOccurrence();
-  const text = describeOccurrence(occurrence, currentCourses);
-  const hue = occurrence.isCancelled ? cancelledHue : hues[text.hue];
-  const isExam = occurrence.entity === 'exam';
-
-  const top = getOffset(occurrence.startMinute);
-  const height = Math.max(MIN_BLOCK_HEIGHT, getOffset(occurrence.endMinute) - top);
+  const { entity, isCancelled, hasOverlap, startMinute, endMinute } = occurrence;
+  const hue = isCancelled ? cancelledHue : hues[text.hue];
+  const isExam = entity === 'exam';
+  const isNarrow = columnCount > 1;
+  const slotHeight = Math.max(MIN_SLOT_HEIGHT, endOffset - startOffset);
   const widthPercent = 100 / columnCount;
-  const Content = mode === 'week' ? WeekBlockContent : DayBlockContent;
 
   return (
-    <View
+    <Touchable
+      aria-label={buildOccurrenceLabel(occurrence, text, use24h)}
+      onPress={() => openOccurrence(occurrence)}
       style={[
-        styles.slot,
-        { top, height, left: `${columnIndex * widthPercent}%`, width: `${widthPercent}%` }
+        styles.block,
+        styles[mode],
+        isExam && styles.exam,
+        {
+          top: startOffset,
+          height: slotHeight - VERTICAL_GAP,
+          left: `${columnIndex * widthPercent}%`,
+          right: `${(columnCount - columnIndex - 1) * widthPercent}%`,
+          backgroundColor: hue.fill,
+          borderColor: hue.solid
+        }
       ]}
     >
-      <Touchable
-        aria-label={buildOccurrenceLabel(occurrence, text, profile.use24h)}
-        onPress={() => openOccurrence(occurrence)}
-        style={[
-          styles.block,
-          styles[mode],
-          isExam && styles.exam,
-          { backgroundColor: hue.fill, borderColor: hue.solid }
-        ]}
-      >
-        {isExam && <Stripes color={hue.solid} />}
-        <Content
-          occurrence={occurrence}
-          text={text}
-          hue={hue}
-          height={height}
-          isNarrow={columnCount > 1}
+      {isExam && <Stripes color={hue.solid} />}
+      {mode === 'week' ? (
+        <WeekBlockContent
+          {...abbreviateOccurrence(occurrence, text)}
+          color={hue.text}
+          width={dayWidth / columnCount - HORIZONTAL_GAP}
+          height={slotHeight}
+          minutes={endMinute - startMinute}
+          isNarrow={isNarrow}
+          isCancelled={isCancelled}
+          hasOverlap={hasOverlap}
         />
-      </Touchable>
-    </View>
+      ) : (
+        <DayBlockContent occurrence={occurrence} text={text} hue={hue} isNarrow={isNarrow} />
+      )}
+    </Touchable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
-  slot: { position: 'absolute', paddingHorizontal: 1.5, paddingVertical: 1 },
-  block: { flex: 1, overflow: 'hidden' },
+  block: {
+    position: 'absolute',
+    marginHorizontal: HORIZONTAL_GAP / 2,
+    marginTop: VERTICAL_GAP / 2,
+    overflow: 'hidden'
+  },
   week: { borderRadius: radii.block, borderTopWidth: 3 },
   day: { borderRadius: radii.card },
   exam: { borderWidth: 1, borderTopWidth: 1 }

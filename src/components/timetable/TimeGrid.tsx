@@ -1,24 +1,18 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { fromMinutes, type IsoDate } from '../../domain/dates';
-import { formatHour } from '../../domain/formatting';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { IsoDate } from '../../domain/dates';
 import { DEFAULT_START_HOUR, getHourRange } from '../../domain/gridLayout';
 import type { Occurrence } from '../../domain/occurrences';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSyncControl } from '../../hooks/useManualSync';
-import { useDisplayPreferences } from '../../store/PlannerProvider';
 import { useTextScale } from '../../store/TextScaleProvider';
-import { useTheme } from '../../store/ThemeProvider';
-import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
-import { Row } from '../ui/Flex';
+import { spacing } from '../../theme/tokens';
+import { FadeInView } from '../ui/FadeInView';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { SwipeArea } from '../ui/SwipeArea';
-import { Typography } from '../ui/Typography';
 import { DayColumn } from './DayColumn';
-import { getGridMetrics, WEEK_GRID_MAX_FONT_SCALE, type TimetableMode } from './gridMetrics';
-
-const HOUR_ROW_HEIGHT = 32;
+import { getGridMetrics, type TimetableMode } from './gridMetrics';
+import { HourLines } from './HourLines';
 
 type Props = {
   mode: TimetableMode;
@@ -30,14 +24,12 @@ type Props = {
 };
 
 export function TimeGrid({ mode, dates, occurrences, focus, onSwipe }: Props) {
-  const { colors } = useTheme();
-  const { use24h } = useDisplayPreferences();
   const syncControl = useSyncControl();
   const scrollRef = useRef<ScrollView>(null);
   const { height: gridHeight, handleLayout } = useLayoutSize();
   const { hourHeight, gutterWidth } = getGridMetrics(mode, useTextScale());
   const { startHour, endHour } = getHourRange(occurrences);
-  const hours = Array.from({ length: endHour - startHour + 1 }, (_, index) => startHour + index);
+  const dayWidth = (useWindowDimensions().width - gutterWidth) / dates.length;
   const isWeek = mode === 'week';
 
   // A grid that an overnight shift extends to midnight still opens on the morning.
@@ -58,41 +50,31 @@ export function TimeGrid({ mode, dates, occurrences, focus, onSwipe }: Props) {
           onLayout={handleLayout}
           style={{ height: (endHour - startHour) * hourHeight }}
         >
-          {hours.map((hour, index) => (
-            <Row key={hour} aria-hidden style={[styles.hourRow, { top: index * hourHeight }]}>
-              <Typography
-                variant='caption'
-                isMuted
-                isCentered
-                isFitted
-                isTabular
-                maxFontSizeMultiplier={isWeek ? WEEK_GRID_MAX_FONT_SCALE : undefined}
-                style={{ width: gutterWidth }}
-              >
-                {use24h && !isWeek
-                  ? fromMinutes(hour * 60)
-                  : formatHour(fromMinutes(hour * 60), use24h)}
-              </Typography>
-              <View style={[styles.hourLine, { backgroundColor: colors.outline }]} />
-            </Row>
-          ))}
-          <Animated.View
-            key={dates[0]}
-            entering={FadeIn.duration(MOTION_DURATION_MS)}
+          <HourLines
+            startHour={startHour}
+            endHour={endHour}
+            hourHeight={hourHeight}
+            gutterWidth={gutterWidth}
+            isWeek={isWeek}
+          />
+          <FadeInView
+            contentKey={dates[0]}
             style={[styles.columns, !isWeek && styles.dayColumns, { marginLeft: gutterWidth }]}
           >
-            {dates.map((date) => (
+            {/* Columns are keyed by index, so that another week reuses their native views. */}
+            {dates.map((date, index) => (
               <DayColumn
-                key={date}
+                key={index}
                 date={date}
                 occurrences={occurrences.filter((occurrence) => occurrence.date === date)}
                 mode={mode}
                 startHour={startHour}
                 endHour={endHour}
                 hourHeight={hourHeight}
+                width={dayWidth}
               />
             ))}
-          </Animated.View>
+          </FadeInView>
         </View>
       </SwipeArea>
     </ScrollView>
@@ -101,14 +83,6 @@ export function TimeGrid({ mode, dates, occurrences, focus, onSwipe }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  hourRow: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: HOUR_ROW_HEIGHT,
-    marginTop: -HOUR_ROW_HEIGHT / 2
-  },
-  hourLine: { flex: 1, height: 1 },
   columns: { flex: 1, flexDirection: 'row' },
   dayColumns: { marginRight: spacing.md }
 });

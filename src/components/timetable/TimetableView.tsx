@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getInitialTimetableDate } from '../../domain/agenda';
-import { listAssessments } from '../../domain/assessments';
+import { listOpenDeadlines } from '../../domain/assessments';
 import { addDays, getWeekRange, listDates, toTimeOfDay, type IsoDate } from '../../domain/dates';
 import { formatTime, joinDetails } from '../../domain/formatting';
 import { listOccurrences } from '../../domain/occurrences';
@@ -45,18 +45,19 @@ export function TimetableView({ focus }: Props) {
 
   const initialDate = useMemo(() => getInitialTimetableDate(records, today), [records, today]);
   const date = chosenDate ?? initialDate;
-  const week = getWeekRange(date, profile.weekStart);
-  const range = mode === 'week' ? week : { startDate: date, endDate: date };
-  const openDeadlines = listAssessments({
-    exam: [],
-    deadline: records.deadline.filter(({ completedAt }) => completedAt === null)
-  });
+  const week = useMemo(() => getWeekRange(date, profile.weekStart), [date, profile.weekStart]);
+  const range = useMemo(
+    () => (mode === 'week' ? week : { startDate: date, endDate: date }),
+    [mode, week, date]
+  );
+  const occurrences = useMemo(() => listOccurrences(records, range), [records, range]);
+  const openDeadlines = useMemo(() => listOpenDeadlines(records.deadline), [records.deadline]);
   const dayDeadlines = openDeadlines.filter((deadline) => mode === 'day' && deadline.date === date);
 
-  function showDay(selectedDate: IsoDate) {
+  const showDay = useCallback((selectedDate: IsoDate) => {
     setChosenDate(selectedDate);
     setMode('day');
-  }
+  }, []);
 
   return (
     <>
@@ -68,9 +69,9 @@ export function TimetableView({ focus }: Props) {
         onReset={() => setChosenDate(null)}
       />
       <WeekStrip
-        dates={listDates(week)}
+        week={week}
         selectedDate={mode === 'day' ? date : null}
-        deadlineDates={openDeadlines.map((deadline) => deadline.date)}
+        deadlines={openDeadlines}
         onSelect={showDay}
       />
       <Column style={styles.notes}>
@@ -94,7 +95,7 @@ export function TimetableView({ focus }: Props) {
       <TimeGrid
         mode={mode}
         dates={listDates(range)}
-        occurrences={listOccurrences(records, range)}
+        occurrences={occurrences}
         focus={appliedFocus?.date === date ? appliedFocus : undefined}
         onSwipe={(step) => setChosenDate(addDays(date, mode === 'week' ? step * 7 : step))}
       />

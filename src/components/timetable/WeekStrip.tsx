@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { IsoDate } from '../../domain/dates';
+import type { Assessment } from '../../domain/assessments';
+import { listDates, type DateRange, type IsoDate } from '../../domain/dates';
 import { formatDate } from '../../domain/formatting';
 import { useToday } from '../../hooks/useClock';
 import { useTheme } from '../../store/ThemeProvider';
@@ -12,14 +14,19 @@ import { Typography } from '../ui/Typography';
 import { WEEK_GRID_MAX_FONT_SCALE, WEEK_GUTTER_WIDTH } from './gridMetrics';
 
 type Props = {
-  dates: IsoDate[];
+  week: DateRange;
   /** Null in the Week view, where the strip heads the grid's columns. */
   selectedDate: IsoDate | null;
-  deadlineDates: IsoDate[];
+  deadlines: Assessment[];
   onSelect: (date: IsoDate) => void;
 };
 
-export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Props) {
+export const WeekStrip = memo(function WeekStrip({
+  week,
+  selectedDate,
+  deadlines,
+  onSelect
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
@@ -30,14 +37,14 @@ export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Prop
       testID={selectedDate ? 'day-strip' : 'week-strip'}
       style={selectedDate ? styles.dayStrip : styles.weekStrip}
     >
-      {dates.map((date) => {
+      {listDates(week).map((date, index) => {
         const isHighlighted = date === (selectedDate ?? today);
         const todayColor = date === today ? colors.accent : undefined;
-        const hasDeadline = deadlineDates.includes(date);
+        const hasDeadline = deadlines.some((deadline) => deadline.date === date);
         const label = formatDate(date, 'long');
         return (
           <Touchable
-            key={date}
+            key={index}
             aria-label={hasDeadline ? t('timetable.dayWithDeadline', { date: label }) : label}
             onPress={() => onSelect(date)}
             style={styles.day}
@@ -77,7 +84,7 @@ export function WeekStrip({ dates, selectedDate, deadlineDates, onSelect }: Prop
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   weekStrip: { paddingLeft: WEEK_GUTTER_WIDTH },

@@ -45,6 +45,17 @@ export function describeOccurrence(
   }
 }
 
+/** Returns the two texts that fit a block of the Week view. */
+export function abbreviateOccurrence(
+  { entity }: Occurrence,
+  text: OccurrenceText
+): { label: string; detail: string | null } {
+  return {
+    label: entity === 'personalEvent' ? text.title : text.code,
+    detail: entity === 'exam' ? i18n.t('exams.kinds.exam') : text.location
+  };
+}
+
 /** Returns the one sentence that a screen reader says for a block. */
 export function buildOccurrenceLabel(
   occurrence: Occurrence,

@@ -3,13 +3,15 @@ import { buildClass, buildDeadline, buildProfile } from '../../../test/factories
 import { IRREGULAR_CLASS_DATES, IRREGULAR_RECORDS } from '../../../test/irregularSemester';
 import {
   dragGesture,
+  fillFields,
   openTab,
   performAction,
   pressButton,
   resumeApp,
-  selectOption
+  selectOption,
+  waitForFreeze
 } from '../../../test/screens/actions';
-import { launchApp } from '../../../test/screens/launchApp';
+import { launchApp, listServerRecords } from '../../../test/screens/launchApp';
 import { listDates, toInstant } from '../../domain/dates';
 import { formatDate } from '../../domain/formatting';
 
@@ -34,6 +36,49 @@ test('a new day returns to the current week', async () => {
   await resumeApp(phone, toInstant('2027-03-16', '07:00'));
 
   expect(screen.getByText('15 – 21 Mar')).toBeVisible();
+});
+
+test('a class saved on a new day is shown instead of that day', async () => {
+  const { phone } = await openTimetable();
+  await selectOption('Day');
+  await openTab('Today');
+  await waitForFreeze();
+  await resumeApp(phone, toInstant('2027-03-16', '07:00'));
+  await pressButton('Add class');
+  await fillFields({ 'Course code': 'CSC1100' });
+  await selectOption('Friday');
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText(/^CSC1100.*Friday 19 March/)).toBeVisible();
+});
+
+test('after a swipe, a weekly class opens on its date in the new week', async () => {
+  const { server } = await openTimetable({ classEntry: [buildClass({ weekday: 1 })] });
+  await dragGesture('swipe', -120);
+
+  await pressButton(/^CSC1100/);
+  await pressButton(/^Cancel/);
+
+  expect(listServerRecords(server, 'classEntry')).toMatchObject([
+    { excludedDates: ['2027-03-22'] }
+  ]);
+});
+
+describe('a block that is narrower than its letters', () => {
+  const classEntry = Array.from({ length: 12 }, () => buildClass());
+
+  test('draws no text', async () => {
+    await openTimetable({ classEntry });
+
+    expect(screen.queryByText('CSC1100')).toBeNull();
+  });
+
+  test('keeps its accessible name', async () => {
+    await openTimetable({ classEntry });
+
+    expect(screen.getAllByRole('button', { name: /^CSC1100/ })).toHaveLength(12);
+  });
 });
 
 test('with a Sunday week start, each class stays under its own day', async () => {
