@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../domain/formatting';
@@ -12,7 +13,7 @@ import { GradeTile } from './GradeTile';
 
 type Props = { result: CourseResult; isCounted: boolean };
 
-export function ResultRow({ result, isCounted }: Props) {
+export const ResultRow = memo(function ResultRow({ result, isCounted }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { gradeScale } = useProfile();
@@ -47,4 +48,4 @@ export function ResultRow({ result, isCounted }: Props) {
       </TagGroup>
     </ListRow>
   );
-}
+});

@@ -39,6 +39,18 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
+type RowGroupItemProps = PropsWithChildren<{ isFirst: boolean; isLast: boolean }>;
+
+/** One row's part of a `RowGroup`, for a virtualised list, which cannot wrap its rows in a card. */
+export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
+  return (
+    <Card style={[!isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
+      {children}
+    </Card>
+  );
+}
+
 /** The one filled card of a screen. */
 export function HeroCard({ style, ...viewProps }: ViewProps) {
   const { colors } = useTheme();
@@ -50,6 +62,8 @@ export function HeroCard({ style, ...viewProps }: ViewProps) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, borderWidth: 1, boxShadow: shadows.card },
   padded: { padding: spacing.lg, gap: spacing.md },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: 1, marginHorizontal: spacing.lg },
   hero: { padding: spacing.lg, borderRadius: radii.hero, boxShadow: shadows.accent }
 });

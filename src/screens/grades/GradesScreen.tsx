@@ -46,44 +46,49 @@ export function GradesScreen() {
         />
       }
     >
-      <ScreenBody refreshControl={syncControl}>
-        {selected ? (
-          <>
-            <SplitRow
-              trailing={
-                <TextButton
-                  label={t('semesters.title')}
-                  onPress={() => navigation.navigate('Semesters')}
+      {selected ? (
+        <ResultList
+          summary={selected}
+          countedResults={transcript.countedResults}
+          header={
+            <>
+              <SplitRow
+                trailing={
+                  <TextButton
+                    label={t('semesters.title')}
+                    onPress={() => navigation.navigate('Semesters')}
+                  />
+                }
+              >
+                <Select
+                  label={t('grades.semester')}
+                  options={semesters
+                    .map(({ semester }) => ({ value: semester.id, label: semester.name }))
+                    .reverse()}
+                  value={selected.semester.id}
+                  onChange={setChosenId}
                 />
-              }
-            >
-              <Select
-                label={t('grades.semester')}
-                options={semesters
-                  .map(({ semester }) => ({ value: semester.id, label: semester.name }))
-                  .reverse()}
-                value={selected.semester.id}
-                onChange={setChosenId}
+              </SplitRow>
+              <GpaHero
+                gpa={selected.gpa}
+                cgpa={cgpa}
+                change={getGpaChange(transcript, selected.semester.id)}
               />
-            </SplitRow>
-            <GpaHero
-              gpa={selected.gpa}
-              cgpa={cgpa}
-              change={getGpaChange(transcript, selected.semester.id)}
-            />
-            {outstandingRetakeCount > 0 && (
-              <Notice
-                tone='caution'
-                icon='triangleAlert'
-                message={t('grades.retake.outstanding', { count: outstandingRetakeCount })}
-              />
-            )}
-            <ResultList summary={selected} countedResults={transcript.countedResults} />
-          </>
-        ) : (
+              {outstandingRetakeCount > 0 && (
+                <Notice
+                  tone='caution'
+                  icon='triangleAlert'
+                  message={t('grades.retake.outstanding', { count: outstandingRetakeCount })}
+                />
+              )}
+            </>
+          }
+        />
+      ) : (
+        <ScreenBody refreshControl={syncControl}>
           <NoSemesterState />
-        )}
-      </ScreenBody>
+        </ScreenBody>
+      )}
     </TabLayout>
   );
 }
