@@ -69,11 +69,16 @@ export function sumWeightedPoints(results: GradedResult[], gradeScale: GradeScal
   );
 }
 
-/** Returns the GPA in hundredths, rounded half up, or null for no results. */
+/** Returns the GPA in hundredths, rounded half up. `weightedPoints` is from `sumWeightedPoints`. */
+export function calculateGpaFromTotals(weightedPoints: number, creditUnits: number): number {
+  const halfUnits = creditUnits * 2;
+  return Math.floor((2 * weightedPoints + halfUnits) / (2 * halfUnits));
+}
+
+/** Returns the GPA in hundredths, or null for no results. */
 export function calculateGpa(results: GradedResult[], gradeScale: GradeScale): number | null {
   if (results.length === 0) return null;
-  const halfUnits = sumCreditUnits(results) * 2;
-  return Math.floor((2 * sumWeightedPoints(results, gradeScale) + halfUnits) / (2 * halfUnits));
+  return calculateGpaFromTotals(sumWeightedPoints(results, gradeScale), sumCreditUnits(results));
 }
 
 export function classifyDegree(cgpa: number): DegreeClassBand['name'] | 'Fail' {

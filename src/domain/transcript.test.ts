@@ -48,3 +48,9 @@ test('the CGPA history has no point for an empty semester', () => {
     347, 376, 415
   ]);
 });
+
+test('a retake changes the CGPA history only from its own semester', () => {
+  const transcript = buildRetakeTranscript({ mark: 70, isRetake: true });
+
+  expect(listCgpaHistory(transcript, 'standard')).toEqual([350, 400]);
+});

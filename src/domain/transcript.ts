@@ -1,6 +1,13 @@
 import { groupBy, sortBy } from '../lib/collections';
 import { normalizeCourseCode } from './courses';
-import { calculateGpa, isPass, sumCreditUnits, type GradeScale } from './grading';
+import {
+  calculateGpa,
+  calculateGpaFromTotals,
+  isPass,
+  sumCreditUnits,
+  sumWeightedPoints,
+  type GradeScale
+} from './grading';
 import type { CourseResult, Records, Semester } from './records';
 import { sortSemesters } from './semesters';
 
@@ -30,12 +37,10 @@ function groupAttempts(results: CourseResult[]): CourseResult[][] {
 }
 
 /** Keeps only the best attempt of a course that has a retake. The later attempt wins a tie. */
-function selectCountedResults(results: CourseResult[]): CourseResult[] {
-  return groupAttempts(results).flatMap((attempts) =>
-    attempts.some(({ isRetake }) => isRetake)
-      ? attempts.reduce((best, attempt) => (attempt.mark >= best.mark ? attempt : best))
-      : attempts
-  );
+function selectCountedAttempts(attempts: CourseResult[]): CourseResult[] {
+  return attempts.some(({ isRetake }) => isRetake)
+    ? [attempts.reduce((best, attempt) => (attempt.mark >= best.mark ? attempt : best))]
+    : attempts;
 }
 
 export function buildTranscript(
@@ -52,9 +57,9 @@ export function buildTranscript(
       gpa: calculateGpa(results, gradeScale)
     };
   });
-  const allResults = semesters.flatMap(({ results }) => results);
-  const countedResults = selectCountedResults(allResults);
-  const failedCourses = groupAttempts(allResults).filter(
+  const courseAttempts = groupAttempts(semesters.flatMap(({ results }) => results));
+  const countedResults = courseAttempts.flatMap(selectCountedAttempts);
+  const failedCourses = courseAttempts.filter(
     (attempts) => !attempts.some(({ mark }) => isPass(mark))
   );
   return {
@@ -69,9 +74,25 @@ export function buildTranscript(
 
 /** Returns the CGPA as it stood after each graded semester. */
 export function listCgpaHistory({ gradedSemesters }: Transcript, gradeScale: GradeScale): number[] {
-  return gradedSemesters.flatMap((_, index) => {
-    const results = gradedSemesters.slice(0, index + 1).flatMap((summary) => summary.results);
-    return calculateGpa(selectCountedResults(results), gradeScale) ?? [];
+  const attemptsByCode = new Map<string, CourseResult[]>();
+  let weightedPoints = 0;
+  let creditUnits = 0;
+
+  /** Updates the totals by difference, because a retake can replace an earlier attempt. */
+  function addResult(result: CourseResult): void {
+    const code = normalizeCourseCode(result.courseCode);
+    const earlierAttempts = attemptsByCode.get(code) ?? [];
+    const attempts = [...earlierAttempts, result];
+    attemptsByCode.set(code, attempts);
+    const removed = selectCountedAttempts(earlierAttempts);
+    const added = selectCountedAttempts(attempts);
+    weightedPoints += sumWeightedPoints(added, gradeScale) - sumWeightedPoints(removed, gradeScale);
+    creditUnits += sumCreditUnits(added) - sumCreditUnits(removed);
+  }
+
+  return gradedSemesters.map(({ results }) => {
+    results.forEach(addResult);
+    return calculateGpaFromTotals(weightedPoints, creditUnits);
   });
 }
 

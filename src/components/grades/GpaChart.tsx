@@ -69,15 +69,24 @@ export function GpaChart({ semesters, cgpaHistory }: Props) {
     const pointSpacing = plotWidth / semesters.length;
     // Crowded points share labels, counted back from the latest semester.
     const labelStep = Math.ceil((MIN_LABEL_WIDTH * textScale) / pointSpacing);
-    const labelStyle = { width: labelStep * pointSpacing };
+    const isLabelled = (index: number) => (semesters.length - 1 - index) % labelStep === 0;
+    // Markers that overlap would cover the lines, so then only the labelled semesters have one.
+    const hasMarker = (index: number) => pointSpacing >= POINT_SIZE || isLabelled(index);
+    const labelWidth = labelStep * pointSpacing;
     return (
       <>
         <LineChart
-          data={semesters.map(({ gpa }) => ({
+          data={semesters.map(({ gpa }, index) => ({
             value: gpa - axisStart,
-            customDataPoint: renderPoint
+            hideDataPoint: !hasMarker(index),
+            customDataPoint: renderPoint,
+            // The default label is an empty text view for each point.
+            labelComponent: () => null
           }))}
-          data2={cgpaHistory.map((cgpa) => ({ value: cgpa - axisStart }))}
+          data2={cgpaHistory.map((cgpa, index) => ({
+            value: cgpa - axisStart,
+            hideDataPoint: !hasMarker(index)
+          }))}
           maxValue={MAX_GPA - axisStart}
           noOfSections={(MAX_GPA - axisStart) / 100}
           formatYLabel={(label) => ((Number(label) + axisStart) / 100).toFixed(1)}
@@ -103,21 +112,24 @@ export function GpaChart({ semesters, cgpaHistory }: Props) {
           yAxisLabelWidth={axisWidth}
           yAxisTextStyle={[textVariants.caption, { color: colors.foregroundMuted }]}
         />
-        <Row align='flex-start' style={{ paddingLeft: axisWidth }}>
-          {semesters.map(({ semester, gpa }, index) => (
-            <Column key={semester.id} fill align='center'>
-              {(semesters.length - 1 - index) % labelStep === 0 && (
-                <Column style={labelStyle}>
-                  <Typography variant='tag' isCentered isTabular>
-                    {formatGpa(gpa)}
-                  </Typography>
-                  <Typography variant='caption' isMuted isCentered numberOfLines={2}>
-                    {abbreviateName(semester.name)}
-                  </Typography>
-                </Column>
-              )}
-            </Column>
-          ))}
+        {/* The offset centres the last label under the last point. */}
+        <Row
+          align='flex-start'
+          justify='flex-end'
+          style={{ left: (labelWidth - pointSpacing) / 2 }}
+        >
+          {semesters
+            .filter((_, index) => isLabelled(index))
+            .map(({ semester, gpa }) => (
+              <Column key={semester.id} style={{ width: labelWidth }}>
+                <Typography variant='tag' isCentered isTabular>
+                  {formatGpa(gpa)}
+                </Typography>
+                <Typography variant='caption' isMuted isCentered numberOfLines={2}>
+                  {abbreviateName(semester.name)}
+                </Typography>
+              </Column>
+            ))}
         </Row>
       </>
     );

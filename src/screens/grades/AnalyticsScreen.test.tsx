@@ -23,6 +23,12 @@ test.each([1, 2, 12])('draws one point for each of %d semesters', async (semeste
   expect(screen.getAllByTestId('gpa-point')).toHaveLength(semesterCount);
 });
 
+test('marks only the labelled semesters when the points would overlap', async () => {
+  await openAnalytics(buildGradeHistory(40, [20, 85]));
+
+  expect(screen.getAllByTestId('gpa-point')).toHaveLength(8);
+});
+
 test('the weakest course is not an attempt that a retake replaced', async () => {
   await openAnalytics(SAMPLE_RECORDS);
 
