@@ -21,7 +21,9 @@ def test_finds_a_course_code(code):
     assert [match.text for match in find_codes(f"{code} Introduction")] == [code]
 
 
-@pytest.mark.parametrize(("text", "expected"), [("CSC11O0", "CSC1100"), ("1ST 3203", "IST 3203")])
+@pytest.mark.parametrize(
+    ("text", "expected"), [("CSC11O0", "CSC1100"), ("1ST 3203", "IST 3203"), ("1T307", "IT307")]
+)
 def test_repairs_lookalike_characters_in_a_code(text, expected):
     assert find_codes(text)[0].text == expected
 
@@ -38,6 +40,7 @@ def test_a_room_or_a_section_is_no_code(text):
         "SE-4\nBSE 4202 Software Security\n(Denis Mugarwe)\nLLT 6A",
         "BSE 4202\nSoftware Security | Denis Mugarwe\nLLT 6A",
         "Denis Mugarwe\nBSE 4202: Software Security\nVenue: LLT 6A",
+        "Code: BSE 4202 (4CU)\nUnit: Software Security\nTutor: Denis Mugarwe\nLLT 6A",
     ],
 )
 def test_splits_a_cell_into_fields(text):
@@ -84,7 +87,9 @@ def test_a_name_without_a_code_is_the_label():
     [
         ("BEC 1203\nBEC 2202", ["BEC 1203", "BEC 2202"]),
         ("EC19P52/EC1\n9P53", ["EC19P52", "EC19P53"]),
+        ("MTH101, PHY101, CHM101", ["MTH101", "PHY101", "CHM101"]),
         ("A1-DS A2-RDBMS", ["DS", "RDBMS"]),
+        ("AI Lab B1 / ADA Lab B2", ["AI Lab", "ADA Lab"]),
         ("NLP (JO)\nDBMS (KM)", ["NLP", "DBMS"]),
     ],
 )
@@ -92,7 +97,9 @@ def test_splits_parallel_classes(text, expected):
     assert list_labels(read_courses(text)) == expected
 
 
-@pytest.mark.parametrize("text", ["LUNCH BREAK", "Short Recess", "Free", "No classes", "L\nU\nN"])
+@pytest.mark.parametrize(
+    "text", ["LUNCH BREAK", "Short Recess", "Free", "Juma Prayers", "No classes", "L\nU\nN"]
+)
 def test_a_break_is_no_class(text):
     assert read_courses(text) == []
 
@@ -146,3 +153,47 @@ def test_keeps_codes_that_differ_in_one_digit():
     courses = [Course("BSE 4201"), Course("BSE 4201"), Course("BSE 4202", confidence=60)]
 
     assert list_labels(unify_labels(courses)) == ["BSE 4201", "BSE 4201", "BSE 4202"]
+
+
+def test_a_subject_in_brackets_after_the_code_is_the_name():
+    assert read_courses("CSC1100 (Computer Literacy)")[0].name == "Computer Literacy"
+
+
+def test_unrelated_codes_under_one_name_are_rooms():
+    assert list_labels(read_courses("Physics\nVLK 111", "Physics\nCH 3100")) == ["Physics"] * 2
+
+
+def test_a_name_from_another_cell_starts_a_parallel_class():
+    courses = read_courses("Physics\nRoom 1\nBiology\nRoom 2", "Biology\nRoom 2")
+
+    assert list_labels(courses) == ["Physics", "Biology", "Biology"]
+
+
+def test_text_after_a_slash_in_most_cells_is_the_lecturer():
+    course = read_courses("PF/MHN", "DIC/KLD", "GE/Atim", "IEE/MTS")[0]
+
+    assert (course.label, course.lecturer) == ("PF", "MHN")
+
+
+def test_legend_removes_a_session_letter_from_a_code():
+    assert list_labels(read_courses("IS 3101L", notes=["IS 3101 Databases"])) == ["IS 3101"]
+
+
+def test_legend_keeps_a_clearly_read_code_that_it_lacks():
+    assert list_labels(read_courses("IS 3102", notes=["IS 3101 Databases"])) == ["IS 3102"]
+
+
+def test_legend_tells_the_abbreviation_from_the_initials_above_it():
+    (course,) = read_courses("JOK\nCL", notes=["CSC1100 Computer Literacy (CL)"])
+
+    assert (course.label, course.lecturer) == ("CSC1100", "JOK")
+
+
+def test_corrects_digits_read_as_letters_after_the_usual_prefix():
+    courses = [Course("CSY1019"), Course("CSY1026"), Course("CSYIOI7")]
+
+    assert list_labels(unify_labels(courses)) == ["CSY1019", "CSY1026", "CSY1017"]
+
+
+def test_a_student_group_after_the_name_is_not_part_of_it():
+    assert read_courses("LAW 1101 Introducing Law Gp A")[0].name == "Introducing Law"

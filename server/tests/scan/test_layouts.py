@@ -11,7 +11,15 @@ DAY_HEADER = ["", "Monday", "Tuesday", "Wednesday"]
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("MON", [1]), ("Tu", [2]), ("Thrusday", [4]), ("Fri 19 March", [5]), ("Mon/Wed", [1, 3])],
+    [
+        ("MON", [1]),
+        ("Tu", [2]),
+        ("Thrusday", [4]),
+        ("Fri 19 March", [5]),
+        ("Mon/Wed", [1, 3]),
+        ("Tue to Thu", [2, 3, 4]),
+        ("Monday (Evening)", [1]),
+    ],
 )
 def test_parses_a_day_label(text, expected):
     assert parse_day_label(text) == expected
@@ -149,3 +157,90 @@ def test_a_ditto_continues_the_previous_class():
     rows = [TIME_HEADER, ["Mon", "CSC1100", "-do-", ""], ["Tue", "", "", ""]]
 
     assert read_slots(rows) == ["1 08:00-10:00 CSC1100"]
+
+
+def test_reads_a_master_sheet_that_names_its_day_in_the_title():
+    rows = [
+        ["", "Teaching Timetable (Saturday)", MERGE_LEFT],
+        ["Class", "8:00-10:00", "10:00-12:00"],
+        ["Year 1", "CSC1100", ""],
+        ["Year 2", "", "MTH2203"],
+    ]
+
+    assert read_slots(rows) == ["6 08:00-10:00 CSC1100", "6 10:00-12:00 MTH2203"]
+
+
+def test_the_start_date_in_a_title_is_not_the_day_of_the_classes():
+    rows = [
+        ["Timetable from Monday 15 March", MERGE_LEFT, MERGE_LEFT],
+        ["Class", "8:00-10:00", "10:00-12:00"],
+        ["Year 1", "CSC1100", ""],
+    ]
+
+    assert read_slots(rows) == []
+
+
+def test_the_legend_under_the_last_days_table_holds_no_classes():
+    rows = [["Monday", "8:00-10:00", "10:00-12:00"], ["Year 1", "CSC1100", ""]]
+
+    assert read_slots(rows, notes=[f"{'MTH2203 Numerical Analysis ' * 4}"]) == [
+        "1 08:00-10:00 CSC1100"
+    ]
+
+
+def test_reads_times_that_are_repeated_under_each_day():
+    rows = [
+        ["", "Monday", MERGE_LEFT, "Tuesday", MERGE_LEFT],
+        ["Class", "8:00-10:00", "10:00-12:00", "8:00-10:00", "10:00-12:00"],
+        ["Year 1", "", "CSC1100", "MTH2203", MERGE_LEFT],
+    ]
+
+    assert read_slots(rows) == ["1 10:00-12:00 CSC1100", "2 08:00-12:00 MTH2203"]
+
+
+def test_a_lecturers_title_is_no_list_of_day_initials():
+    rows = [["Code", "Time", "Lecturer"], ["CSC1100", "6:00pm-8:00pm", "Ms\nNakato"]]
+
+    assert read_slots(rows) == []
+
+
+def test_a_room_column_after_each_slot_gives_the_room():
+    rows = [
+        ["Day", "8-10", "Venue", "10-12", "Venue"],
+        ["Mon", "CSC1100", "NLT", "CSC1200", "LLT 2"],
+        ["Tue", "", "", "", ""],
+    ]
+
+    assert [item.course.room for item in interpret_sheet(build_sheet(rows))] == ["NLT", "LLT 2"]
+
+
+def test_list_row_keeps_each_day_with_its_own_time():
+    rows = [
+        ["Code", "Day", "Time", "Day", "Time"],
+        ["CSC1100", "Mon", "8:00-10:00", "Wed", "2:00-4:00"],
+        ["MTH2203", "Tue", "8:00-10:00", "", ""],
+    ]
+
+    assert read_slots(rows) == [
+        "1 08:00-10:00 CSC1100",
+        "2 08:00-10:00 MTH2203",
+        "3 14:00-16:00 CSC1100",
+    ]
+
+
+def test_reads_a_row_for_each_course_with_bare_hours_under_the_days():
+    rows = [DAY_HEADER, ["CSC1100", "8-10", "", "2-4"]]
+
+    assert read_slots(rows) == ["1 08:00-10:00 CSC1100", "3 14:00-16:00 CSC1100"]
+
+
+def test_a_venue_column_gives_the_room_of_each_row():
+    rows = [
+        ["Day", "Venue", "8-10", "10-12"],
+        ["Mon", "Main Hall", "CSC1100", "CSC1200\nLab 4"],
+        ["Tue", "NLT", "", "MTH2203"],
+    ]
+
+    rooms = [item.course.room for item in interpret_sheet(build_sheet(rows))]
+
+    assert rooms == ["Main Hall", "Lab 4", "NLT"]

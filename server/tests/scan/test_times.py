@@ -24,6 +24,7 @@ def fit_labels(*labels):
         ("0800-1100", "08:00-11:00"),
         ("2.00-3.00", "14:00-15:00"),
         ("8-10am", "08:00-10:00"),
+        ("8:-9", "08:00-09:00"),
         ("11-1pm", "11:00-13:00"),
         ("7-9pm", "19:00-21:00"),
         ("11.00 AM - 12.00 AM", "11:00-12:00"),
@@ -40,7 +41,9 @@ def test_extracts_a_range_from_running_text():
     assert (format_range(time), remainder) == ("14:00-16:00", "Physics Lab Room 7")
 
 
-@pytest.mark.parametrize("text", ["COMP 100-012", "Weeks 1-12", "22-07-2025", "MATH 2015 3.00"])
+@pytest.mark.parametrize(
+    "text", ["COMP 100-012", "Weeks 1-12", "Wk1-9,11-13", "22-07-2025", "MATH 2015 3.00"]
+)
 def test_finds_no_range_in_other_numbers(text):
     assert extract_time_range(text) == (None, text)
 
@@ -84,3 +87,7 @@ def test_axis_of_starts_passes_noon():
 )
 def test_parses_days_and_times_written_together(text, expected):
     assert [(day, format_range(time)) for day, time in parse_schedule(text)] == expected
+
+
+def test_axis_keeps_clearly_printed_slots_that_overlap():
+    assert fit_labels("2:00-4:00", "4:00-6:00", "5:00-7:00")[1:] == ["16:00-18:00", "17:00-19:00"]

@@ -15,19 +15,20 @@ from lusoma.scan.builtin.content.meetings import (
 )
 from lusoma.scan.builtin.content.phrases import split_phrases
 from lusoma.scan.builtin.content.spelling import unify_labels
+from lusoma.scan.builtin.content.wording import clean_text
 from lusoma.scan.builtin.geometry import Direction
 from lusoma.scan.builtin.layout.grid import place_grid_cells
 from lusoma.scan.builtin.layout.listing import place_list_rows
+from lusoma.scan.builtin.layout.nested_grid import place_nested_cells
 from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, Placement
+from lusoma.scan.builtin.layout.room_column import add_row_rooms
 from lusoma.scan.builtin.layout.sheet import Sheet
 
 
 def interpret_sheet(sheet: Sheet) -> list[Meeting]:
     """Read `sheet` in each layout, and keep the reading that fills the most time slots."""
-    # The list comes last so that a grid wins over a key that repeats its classes.
-    layouts = [*(place_grid_cells(sheet, item) for item in Direction), place_list_rows(sheet)]
     placements, meetings = max(
-        ((placements, _read_meetings(placements)) for placements in layouts),
+        ((placements, _read_meetings(placements)) for placements in _list_layouts(sheet)),
         key=lambda reading: len({(meeting.weekday, meeting.time) for meeting in reading[1]}),
     )
     placed_lines = {line for placement in placements for line in placement.cell.lines}
@@ -38,16 +39,30 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
     )
 
 
+def _list_layouts(sheet: Sheet) -> list[list[Placement]]:
+    """Return the placements in each possible layout. Of equally full ones, the first wins."""
+    if nested := place_nested_cells(sheet):
+        return [add_row_rooms(sheet, nested)]
+    grids = [add_row_rooms(sheet, place_grid_cells(sheet, direction)) for direction in Direction]
+    rows = place_list_rows(sheet)
+    # A list without a day column may be a key that repeats the classes of a grid.
+    has_day_column = any("day" in row.columns for row in rows)
+    return [rows, *grids] if has_day_column else [*grids, rows]
+
+
 def _read_meetings(placements: list[Placement]) -> list[Meeting]:
     placements = resolve_dittos(join_fragments(placements))
     cells = [split_phrases(placement.cell.lines) for placement in placements]
     cells = assign_code_roles(remove_group_names(cells))
+    titles = {phrases[0].text for phrases in cells if phrases}
     meetings = []
     for placement, phrases in zip(placements, cells, strict=True):
         if COURSE_COLUMNS & placement.columns.keys():
             courses = parse_columns(placement.columns)
         else:
-            courses = parse_courses(phrases, placement.cell.box)
+            courses = parse_courses(phrases, placement.cell.box, titles)
+            if room := clean_text(placement.columns.get("room", "")):
+                courses = [replace(course, room=course.room or room) for course in courses]
         meetings += [
             Meeting(placement.weekday, placement.time, course, placement.cell.box)
             for course in courses

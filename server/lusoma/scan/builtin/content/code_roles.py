@@ -3,13 +3,13 @@
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import combinations
+from itertools import combinations, pairwise
 
 from rapidfuzz import fuzz
 
-from lusoma.scan.builtin.content.codes import Code
+from lusoma.scan.builtin.content.codes import Code, find_codes
 from lusoma.scan.builtin.content.phrases import Phrase
-from lusoma.scan.builtin.content.titles import LARGER_TYPE_RATIO, is_emphasized
+from lusoma.scan.builtin.content.titles import LARGER_TYPE_RATIO, is_emphasized, resembles_person
 from lusoma.scan.builtin.content.wording import Role
 
 # Two readings of one title are at least this similar, and two of a short group name nearly so.
@@ -21,8 +21,9 @@ MIN_CODED_SHARE = 0.3
 
 def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
     """Return `cells` with the role ROOM on each code that is no course."""
-    room_prefixes = _find_room_prefixes(cells)
+    room_prefixes = _find_room_prefixes(cells) | _find_varying_prefixes(cells)
     primaries = [_select_primary_code(phrases, room_prefixes) for phrases in cells]
+    primaries += [code for phrases in cells for code in _find_listed_codes(phrases)[1:]]
     primary_counts = Counter(_get_form(code) for code in primaries if code)
     codes = [phrase.code for phrases in cells for phrase in phrases if phrase.code]
     counts = Counter(map(_get_form, codes))
@@ -79,6 +80,19 @@ def _select_primary_code(phrases: list[Phrase], room_prefixes: set[str]) -> Code
     return max(codes, key=lambda code: len(code.number) > 2, default=None)
 
 
+def _find_listed_codes(phrases: list[Phrase]) -> list[Code]:
+    """Return the codes of a first line such as "BIT 1102, BIS 1104" or "MTH101/PHY101/CHM101"."""
+    text = phrases[0].line.text if phrases else ""
+    codes = find_codes(text)
+    are_listed = all(
+        text[first.end : second.start].strip() in (",", "/", "&")
+        and len(first.number) == len(second.number)
+        for first, second in pairwise(codes)
+    )
+    # A second code of three digits is as likely to be the room.
+    return codes if are_listed and sum(len(code.number) for code in codes) > 6 else []
+
+
 def _find_room_prefixes(cells: Sequence[list[Phrase]]) -> set[str]:
     """Return the prefixes of codes that go with different titles: a course keeps its title."""
     votes: dict[str, int] = defaultdict(int)
@@ -97,6 +111,22 @@ def _find_room_prefixes(cells: Sequence[list[Phrase]]) -> set[str]:
         if conflicts:
             votes[prefix] += len(titles) if 2 * sum(conflicts) > len(conflicts) else -1
     return {prefix for prefix, vote in votes.items() if vote > 0}
+
+
+def _find_varying_prefixes(cells: Sequence[list[Phrase]]) -> set[str]:
+    """Return the prefixes that take turns as the only field after one title, as rooms do."""
+    prefixes_by_title: dict[str, set[str]] = defaultdict(set)
+    for phrases in cells:
+        match phrases:
+            case [Phrase(title, Role.TEXT), Phrase(code=Code(prefix))]:
+                prefixes_by_title[title].add(prefix)
+    return {
+        prefix
+        for title, prefixes in prefixes_by_title.items()
+        for pair in combinations(prefixes, 2)
+        if fuzz.ratio(*pair) < MIN_GROUP_SIMILARITY and not resembles_person(title)
+        for prefix in pair
+    }
 
 
 def _find_rival_title(phrases: list[Phrase], index: int) -> str | None:

@@ -11,11 +11,11 @@ _NON_COURSE_PATTERN = re.compile(
 _CODE_PATTERN = re.compile(
     r"""(?<![A-Za-z\d_])
     (?P<prefix>(?:[A-Z]?\d{1,2}|\d{3,4}(?=[A-Z]{2}))?[A-Za-z]{2,5}?|\d\d[A-Z]1(?=\d{3}))
-    (?P<separator>\ ?[-–_=]\ ?|\ |)
-    (?P<number>\d\d[A-HJ-NP-R]\d\d|(?<=[A-Z]\ )[A-H]\d{3}(?=\ [A-Za-z]{3})  # With a letter
+    (?P<separator>\ ?[-–_=]\ ?|(?<=[A-Z]{3})\.|\ |)
+    (?P<number>\d\d[A-HJ-NP-RT-Y]\d\d|(?<=[A-Z]\ )[A-H]\d{3}(?=\ [A-Za-z]{3})  # With a letter
         |\d[\dOoIlS]{1,3}\d|\d\d[Ol]{1,2}(?![A-Za-z])|(?<=[ -])[OIlS]\d{2,3}  # Misread digits
         |\d\d)
-    (?P<suffix>[A-Z]{1,2}\d?(?![A-Za-z\d])|[-.]\d{3}(?![\d:.])|)
+    (?P<suffix>(?:[A-Z]{1,2}\d?|[a-e])(?![A-Za-z\d])|[-.]\d{3}(?![\d:.])|)
     (?![\d]|[:.]\d\d)""",
     re.VERBOSE,
 )
@@ -77,5 +77,6 @@ def _repair_characters(text: str) -> str:
     # In "CSL 2100bject" the last digit is the first letter of the name.
     text = re.sub(r"(?<=\d{3})0(?=[a-z]{2})", "O", text)
     text = re.sub(r"(?<=\d\d)[|lI](?![A-Za-z])", "1", text)
+    text = re.sub(r"\b1(?=[CEST] ?\d{3})", "I", text)
     text = re.sub(r"^([^\[(]*\d\d)\]", r"\g<1>1", text)
-    return re.sub(r"[$§]", "S", text)
+    return re.sub(r"[$§]", "S", text).replace("£", "E")

@@ -1,7 +1,7 @@
 """Splits the phrases of a cell into courses with a code, a name, a room and a lecturer."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
@@ -13,6 +13,7 @@ from lusoma.scan.builtin.content.titles import (
     is_emphasized,
     join_phrases,
     resembles_person,
+    resembles_subject,
     select_title,
 )
 from lusoma.scan.builtin.content.wording import Role, clean_text, find_group_number, is_break
@@ -32,11 +33,13 @@ class Course:
     is_room_reliable: bool = True
     # The number of the student group that attends.
     group: str | None = None
+    # A practical of one batch is never the continuation of a lecture.
+    is_for_batch: bool = False
 
 
-def parse_courses(phrases: list[Phrase], cell: Box) -> list[Course]:
-    """Return each course of a cell; parallel classes share one."""
-    courses = (_parse_course(part, cell) for part in _split_classes(phrases))
+def parse_courses(phrases: list[Phrase], cell: Box, titles: Collection[str]) -> list[Course]:
+    """Return each of the parallel courses of a cell. Other cells begin with one of `titles`."""
+    courses = (_parse_course(part, cell) for part in _split_classes(phrases, titles))
     return [course for course in courses if course]
 
 
@@ -53,18 +56,18 @@ def parse_columns(columns: dict[ColumnKind, str]) -> list[Course]:
     return [Course(label, name, fields.get("lecturer"), fields.get("room"))]
 
 
-def _split_classes(phrases: list[Phrase]) -> list[list[Phrase]]:
+def _split_classes(phrases: list[Phrase], titles: Collection[str]) -> list[list[Phrase]]:
     starts = [
         index
         for index, phrase in enumerate(phrases)
         if phrase.role is Role.CODE and not _is_cross_listing(phrases, index)
-    ] or _find_uncoded_starts(phrases)
+    ] or _find_uncoded_starts(phrases, titles)
     # Each class has as many phrases before its code as the first one has.
     cuts = [max(first + 1, second - starts[0]) for first, second in pairwise(starts)]
     return [phrases[start:stop] for start, stop in pairwise([0, *cuts, len(phrases)])]
 
 
-def _find_uncoded_starts(phrases: list[Phrase]) -> list[int]:
+def _find_uncoded_starts(phrases: list[Phrase], titles: Collection[str]) -> list[int]:
     """Return where each class begins in "A1-Physics A2-Biology" or "Physics (JO) Biology (KM)"."""
     batches = [index for index, phrase in enumerate(phrases) if phrase.role is Role.BATCH]
     annotated = [
@@ -76,7 +79,13 @@ def _find_uncoded_starts(phrases: list[Phrase]) -> list[int]:
             clean_text(phrase.line.text),
         )
     ]
-    return batches or (annotated if annotated[:1] == [0] else [])
+    familiar = [
+        index
+        for index, phrase in enumerate(phrases)
+        if phrase.role is Role.TEXT and phrase.text in titles
+        if index == 0 or phrases[index - 1].role in (Role.ROOM, Role.LECTURER)
+    ]
+    return batches or next((starts for starts in (annotated, familiar) if starts[:1] == [0]), [])
 
 
 def _is_cross_listing(phrases: Sequence[Phrase], index: int) -> bool:
@@ -114,6 +123,7 @@ def _parse_course(phrases: list[Phrase], cell: Box) -> Course | None:
         lecturer=_find_lecturer(others),
         room=room.text if room else None,
         group=find_group_number(join_phrases(phrases)),
+        is_for_batch=any(phrase.role is Role.BATCH for phrase in phrases),
         confidence=label[0].confidence,
         is_room_reliable=room is not None and room.line.is_reliable,
     )
@@ -128,7 +138,8 @@ def _promote_abbreviation(phrases: list[Phrase]) -> list[Phrase]:
         for item in phrases
     )
     is_abbreviation = re.fullmatch(
-        r"(?i)(?!room|hall|lab|l?lt|online|group)[a-z][a-z &/]+[- ]*(\d(st|nd|rd|th)?)?",
+        r"(?i)(?!room|hall|lab|l?lt|online|group|section|venue)"
+        r"[a-z][a-z &/]+[- ]*(\d(st|nd|rd|th)?)?",
         phrases[0].text,
     )
     if has_title or not is_abbreviation:
@@ -140,6 +151,8 @@ def _select_name(
     code: Phrase, before: list[Paragraph], after: list[Paragraph], cell: Box
 ) -> Paragraph | None:
     """Return the name next to a code. Initials, or text beyond the room, are the lecturer."""
+    if after and after[0][0].role is Role.BRACKETED and resembles_subject(after[0][0].text):
+        return after[0]
     if after and after[0][0].role is Role.TEXT and after[0][0].line is code.line:
         after = after[:1]
     following = after if after and after[0][0].role is not Role.ROOM else []

@@ -4,6 +4,8 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from rapidfuzz.distance import Levenshtein
+
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.content.courses import Course
 from lusoma.scan.builtin.content.phrases import Phrase, split_phrases
@@ -34,6 +36,7 @@ class Legend:
 
     def complete_course(self, course: Course) -> Course:
         """Fill the fields that `course` lacks, and replace its abbreviation by the code."""
+        course = self._correct_label(self._correct_field_order(course))
         entry = self.courses.get(fold_lookalikes(course.label))
         has_code = bool(find_codes(course.label))
         if entry is None:
@@ -49,6 +52,31 @@ class Legend:
             lecturer=course.lecturer or entry.lecturer,
             room=course.room or entry.room or self.room,
         )
+
+    def _correct_field_order(self, course: Course) -> Course:
+        """Swap the label and the lecturer when the legend has a code only for the second."""
+        entry = self.courses.get(fold_lookalikes(course.lecturer or ""))
+        is_known = find_codes(course.label) or fold_lookalikes(course.label) in self.courses
+        if course.lecturer and entry and entry.label and not is_known:
+            return replace(course, label=course.lecturer, lecturer=course.label)
+        return course
+
+    def _correct_label(self, course: Course) -> Course:
+        """Replace a code that the legend lacks by the only listed one that it nearly matches."""
+        key = fold_lookalikes(course.label)
+        if key in self.courses or not find_codes(course.label):
+            return course
+        is_doubtful = course.confidence < RELIABLE_CONFIDENCE
+        labels = {
+            entry.label
+            for other, entry in self.courses.items()
+            if entry.label
+            and entry.confidence >= RELIABLE_CONFIDENCE
+            and Levenshtein.distance(key, other) == 1
+            # The last letter of "IS 3101L" marks a lecture.
+            and (is_doubtful or key.startswith(other))
+        }
+        return replace(course, label=labels.pop()) if len(labels) == 1 else course
 
 
 def read_legend(sheet: Sheet, lines: Sequence[TextLine]) -> Legend:

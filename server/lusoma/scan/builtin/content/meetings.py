@@ -25,6 +25,10 @@ CODED_SHEET_SHARE = 0.7
 MIN_LABEL_CONFIDENCE = 50
 MIN_SENTENCE_WORD_COUNT = 6
 
+_LABEL_WITH_LECTURER_PATTERN = re.compile(
+    r"([^/]+?)(?:(?<=[a-z]) (?!LAB)(?=[A-Z]{2,3}$)| ?/ ?)([^/]+)(?:/\d+)?"
+)
+
 
 @dataclass(frozen=True)
 class Meeting:
@@ -68,10 +72,8 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
 
 
 def split_initials(meetings: Sequence[Meeting]) -> list[Meeting]:
-    """Take the lecturer out of labels such as "Maths KP", when most of the sheet has that form."""
-    matches = [
-        re.fullmatch(r"(.*[a-z]) (?!LAB)([A-Z]{2,3})", item.course.label) for item in meetings
-    ]
+    """Take the lecturer out of "Maths KP" or "Maths/KP", when most of the sheet has that form."""
+    matches = [_LABEL_WITH_LECTURER_PATTERN.fullmatch(item.course.label) for item in meetings]
     if (
         2 * sum(map(bool, matches)) <= len(matches)
         or len({match[0] for match in matches if match}) < 4
@@ -129,6 +131,8 @@ def _merge_once(meetings: Sequence[Meeting]) -> list[Meeting]:
 def _is_same_class(earlier: Meeting, later: Meeting) -> bool:
     first, second = earlier.course, later.course
     if (earlier.weekday, first.label) != (later.weekday, second.label):
+        return False
+    if first.is_for_batch != second.is_for_batch:
         return False
     if first.group and second.group and first.group != second.group:
         return False

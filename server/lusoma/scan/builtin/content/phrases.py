@@ -36,7 +36,9 @@ _BATCH_PATTERN = re.compile(
     r"(?:^|(?<=[ /,]))((?:(?i:div|batch)[- ])?[A-HS](?:\d|[Il](?=[-:] ?\w{2})) ?[-:] ?)"
     r"(?=[A-Za-z]{2})"
 )
-_TRAILING_BATCH_PATTERN = re.compile(r"(?<=[Ll][Aa][Bb]) ?- ?([A-D][1-4Il])(?: ?[|/,]|$)")
+_TRAILING_BATCH_PATTERN = re.compile(
+    r"(\w[^|/,]*?(?i:lab))(?: ?- ?|(?<=[A-Z]{2} \w{3}) )([A-D][1-4Il])(?: ?[|/,]|$)"
+)
 _STRAY_MARK_PATTERN = re.compile(r"\W*(?:[a-z]{1,2}|[A-Z])\W*")
 _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 
@@ -44,7 +46,7 @@ _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 def split_phrases(lines: Sequence[TextLine]) -> list[Phrase]:
     phrases = []
     for text, line in _join_continued_lines(lines):
-        text = _TRAILING_BATCH_PATTERN.sub(r" (\1)/", extract_time_range(text)[1])
+        text = _TRAILING_BATCH_PATTERN.sub(r"\2-\1 ", extract_time_range(text)[1])
         position = 0
         for code in find_codes(text):
             before = text[position : code.start]
@@ -64,6 +66,8 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
             continue
         previous, first_line = joined[-1] if joined else ("", line)
         is_below = first_line.box.x.is_aligned_with(line.box.x)
+        # Justified text has gaps that split a row into several lines.
+        is_beside = first_line.box.y.is_aligned_with(line.box.y)
         is_wrapped_code = re.fullmatch(r"[A-Z]{2,5}-?", previous) and re.match(
             r"\d{3,4}[A-Z]?\b(?![:.]\d)", line.text
         )
@@ -72,7 +76,7 @@ def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine
             joined[-1] = (previous + space + line.text, first_line)
         elif re.search(r"\b[A-H]\d-$", previous) or _is_broken_code(previous, line.text):
             joined[-1] = (previous + line.text, first_line)
-        elif is_wrapped_code and is_below and _is_leading_line(first_line, lines):
+        elif is_wrapped_code and (is_below or is_beside) and _is_leading_line(first_line, lines):
             joined[-1] = (f"{previous} {line.text}", first_line)
         else:
             readings = (line.text, *line.alternatives)
@@ -92,7 +96,7 @@ def _is_broken_code(upper: str, lower: str) -> bool:
 
 
 def _starts_with_code(text: str) -> bool:
-    return any(code.start <= 1 and len(code.prefix) > 2 for code in find_codes(text))
+    return any(code.start <= 1 and len(code.text) > 4 for code in find_codes(text))
 
 
 def _is_leading_line(line: TextLine, lines: Sequence[TextLine]) -> bool:

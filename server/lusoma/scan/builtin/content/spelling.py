@@ -50,7 +50,7 @@ def fold_lookalikes(text: str) -> str:
 
 def unify_labels(courses: Sequence[Course]) -> list[Course]:
     """Return `courses`, each with the best supported spelling of its label."""
-    courses = _remove_doubled_characters(courses)
+    courses = _apply_usual_prefix(_remove_doubled_characters(courses))
     spellings: dict[str, _Spelling] = defaultdict(_Spelling)
     for course in courses:
         spellings[course.label].confidences.append(course.confidence)
@@ -96,6 +96,22 @@ def _remove_doubled_characters(courses: Sequence[Course]) -> list[Course]:
     ]
 
 
+def _apply_usual_prefix(courses: Sequence[Course]) -> list[Course]:
+    """Correct "CSYIOI7", whose digits were read as letters, among codes such as "CSY1019"."""
+    codes = [code for course in courses for code in find_codes(course.label)]
+    if not codes:
+        return list(courses)
+    prefix, digit_count = mode((code.prefix + code.separator, len(code.number)) for code in codes)
+    pattern = re.compile(rf"{fold_lookalikes(prefix)}(\d{{{digit_count}}}[A-Z]?)")
+    return [
+        replace(course, label=prefix + match[1])
+        if re.search(r"\d", course.label)
+        and (match := pattern.fullmatch(fold_lookalikes(course.label)))
+        else course
+        for course in courses
+    ]
+
+
 def _count_edits(first: str, second: str) -> int:
     return Levenshtein.distance(fold_lookalikes(first), fold_lookalikes(second))
 
@@ -123,7 +139,8 @@ def _is_misreading(label: str, accepted: str, spellings: dict[str, _Spelling]) -
         if is_rare or key in accepted_key:
             return edit_count == 1 and similarity >= SAME_NAME_SIMILARITY
     # Different courses often differ in one digit or numeral, so only letters are corrected.
-    if edit_count > 1 or _get_numbers(label) != _get_numbers(accepted):
+    max_edit_count = 2 if len(key) > 2 * MAX_AMBIGUOUS_LENGTH else 1
+    if edit_count > max_edit_count or _get_numbers(label) != _get_numbers(accepted):
         return False
     if len(key) > MAX_AMBIGUOUS_LENGTH and not label.isupper():
         return len(spelling.confidences) == 1 and min(map(len, label.split())) > 2

@@ -24,11 +24,11 @@ BREAK_SPELLINGS = ("break", "lunch", "recess", "lunchbreak", "teabreak", "shortb
 MIN_BREAK_SIMILARITY = 80
 
 _ROOM_WORD = r"(?i:room|rm|hall|venue|block|bldg|theat(?:re|er)|auditorium|location)"
-_ONLINE = r"(?i:online|virtual|zoom)\s?\d*"
+_ONLINE = r"(?i:online|virtual|zoom|google.meet)\s?\d*"
 
 _BREAK_PATTERN = re.compile(
     r"""(\w+\W+){0,3} (break|lunch|recess) (\W+\w+){0,3}
-    | (\w+\W+)? interval
+    | (\w+\W+)? (interval|prayers?)
     | (free|off|holiday|nil|none|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
       (\ ?(slot|period|day|hour|time))?
     | .* \b (no|don.?t\ have) \ (class|lecture) .*
@@ -38,7 +38,7 @@ _BREAK_PATTERN = re.compile(
 _LECTURER_PATTERN = re.compile(
     r"""\b(?: (?:Dr|Mr|Mrs|Ms|Miss|Prof|Engr|Er|Sir|Madam|Mdm|Rev|Assoc|Asst|Smt) \b [.,\ ]
     | (?:DR|MRS?|MS|PROF) (?: \. | \ (?=[A-Z]\w{3}) )
-    | (?i:lecturer|instructor|teacher|faculty|staff) \ ?: )""",
+    | (?i:lecturer|instructor|teacher|tutor|faculty|staff) \ ?: )""",
     re.VERBOSE,
 )
 _ROOM_PATTERN = re.compile(
@@ -46,8 +46,10 @@ _ROOM_PATTERN = re.compile(
     | .+ \ (?i:building) \b .*
     | .* \b (?i:lab) \W? (?: [A-F]?\d | [A-H]\b ) .*
     | {_ONLINE}
-    | (?:[A-Z]{{1,4}}[-_\ ]){{0,2}} [A-Z]{{0,4}} \d [-\w/.]{{0,6}} (?:\ [A-Z])?  # PR B3-25, 503
+    | (?:[A-Z]{{1,4}}[-_\ ]){{0,2}} [A-Z]{{0,4}} (?!0[a-z]{{3}})  # Not a misread "Object"
+      \d [-\w/.]{{0,6}} (?:\ [A-Z])?  # PR B3-25, 503
     | [a-z]-\d+ | \w+_\w*\d
+    | [A-Z]{{1,2}} L[TRH]  # Main Lecture Theatre, Room or Hall
     | L?LT \ ? \w{{1,2}}  # A lecture theatre, even with a misread number""",
     re.VERBOSE,
 )
@@ -63,7 +65,8 @@ _ROOM_BOUNDARY_PATTERN = re.compile(
     re.VERBOSE,
 )
 _NOTE_PATTERN = re.compile(
-    r"""(?i: (?:\d+\ )? (?:lecture|lec|theory|practical|tutorial|tut|class|on.campus) s? \ ?\d* )
+    r"""(?i: (?:\d+\ )? (?:lecture|lec|theory|practical|prac|tutorial|tut|class) s? \ ?\d* )
+    | (?i: section | on.campus | tb[ad] | \d\ ?cu )
     | (?i: (?:group|grp|batch|section|sec|weeks?|wks?|year) \b [\ :.-]* \w{1,2} \b .* )
     | [A-Z]\d (?: [+/,&] \ ? [A-Z]\d )+  # Several batches
     | \d{1,2} [:.] \d\d \ ? (?i:[ap]m)?""",
@@ -81,7 +84,8 @@ _CLEANING_RULES = (
     (r"\b((?i:lab|room|hall)|LLT)(?=\d)", r"\1 "),
     # Stray marks at the ends, and the label of a field.
     (r"^(?:[^\w(]|_)+|(?:[^\w.)+#]|_)+$", ""),
-    (r"(?i)^(lecturer|instructor|teacher|faculty|staff|venue|location|room|course) ?: ?", ""),
+    (r"(?i)^(lecturer|instructor|teacher|tutor|faculty|staff|venue|location|room) ?: ?", ""),
+    (r"(?i)^((course|unit|course unit|subject) ?: ?|(course )?code$)", ""),
 )
 
 
@@ -110,14 +114,14 @@ def classify_text(text: str) -> Role:
 
 
 def split_fields(text: str) -> list[str]:
-    """Split one line at its bars, before its room and before its lecturer."""
+    """Split one line at its bars, and before its room, its student group and its lecturer."""
     fields = []
     parts = _ROOM_BOUNDARY_PATTERN.split(text.strip(), maxsplit=1)
     # "Gates Hall 114" and "SST2-703" are one room each.
     is_one_room = introduces_room(parts[0]) or re.fullmatch(r" ?\w+\d-\w+", text)
     for part in [text] if is_one_room else parts:
         # A bar before "Lab" or a bracket is a misread numeral, as in "Physics I (Lab)".
-        for field in re.split(r" \| (?=\w)(?!(?i:lab))", part):
+        for field in re.split(r" \| (?=\w)(?!(?i:lab))| (?=(?i:batch|group|gr?p) \w\d?\b)", part):
             lecturer = _LECTURER_PATTERN.search(field)
             position = lecturer.start() if lecturer else 0
             fields += [field[:position], field[position:]]

@@ -23,13 +23,15 @@ _TIME = (
 _TIME_PATTERN = re.compile(rf"(?<![\d/]){_TIME}", re.IGNORECASE)
 _RANGE_PATTERN = re.compile(
     r"(?<![\w.])(?<!\d:)(?<!\d/(?!\d+:))"
-    rf"(?P<start>{_TIME}) ?(?P<separator>[-–—~]+|to|) ?(?P<end>{_TIME})(?![-/]\d+(?![\d:]))",
+    rf"(?P<start>{_TIME}) ?(?P<separator>[:.]?[-–—~]+|to|) ?(?P<end>{_TIME})(?![-/]\d+(?![\d:]))",
     re.IGNORECASE,
 )
 # Letters that Tesseract returns for digits, where the context shows that they are a time.
 _MISREAD_DIGITS_PATTERN = re.compile(
     r"(?<![A-Za-z])(?:[\dOoIil|S]{1,2}[:.][\dOoIilS]{2}(?![b-gi-oq-su-z])|[\dOIilS]{1,2}(?=[ap]m\b))"
 )
+# The start of a list of teaching weeks, such as "Wk1-9,11-13".
+_WEEK_LIST_PATTERN = re.compile(r"\bw(ee)?ks?:? ?[\d,-]*$", re.IGNORECASE)
 _DIGIT_REPAIRS = str.maketrans("OoIil|S", "0011115")
 
 
@@ -83,9 +85,9 @@ def find_time_ranges(text: str) -> Iterator[tuple[TimeRange, int, int]]:
     position = 0
     while match := _RANGE_PATTERN.search(repaired, position):
         position = match.start() + 1
-        if not (ends := _parse_range(match)):
-            continue
         before, after = text[: match.start()], text[match.end() :]
+        if _WEEK_LIST_PATTERN.search(before) or not (ends := _parse_range(match)):
+            continue
         explicit_count = sum(time.is_explicit for time in ends)
         is_bracketed = before.endswith("(") and after.lstrip().startswith(")")
         is_military = re.fullmatch(r"\d\d[0-5][05]\W+\d\d[0-5][05] ?", match[0])

@@ -10,6 +10,7 @@ from lusoma.scan.builtin.layout.weekdays import (
     DAY_NAMES,
     measure_day_similarity,
     parse_day_label,
+    parse_day_title,
     parse_weekday,
     shift_weekday,
 )
@@ -50,6 +51,8 @@ def find_day_labels(sheet: Sheet) -> list[DayLabel]:
         if len(weekdays) == 1:
             is_certain = letter_count > 4 or (letter_count > 2 and line.is_reliable)
             labels.append(DayLabel(weekdays[0], line.box, is_certain))
+        elif weekday := parse_day_title(line.text):
+            labels.append(DayLabel(weekday, line.box))
     for cell in sheet.group_cells([line for line in sheet.lines if len(line.text) == 1]):
         if len(cell.lines) > 2 and (weekday := parse_weekday(cell.text)):
             labels.append(DayLabel(weekday, enclose_lines(cell.lines)))

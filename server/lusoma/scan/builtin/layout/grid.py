@@ -19,12 +19,14 @@ from lusoma.scan.builtin.layout.clock_times import (
     NOON,
     TimeRange,
     extract_time_range,
+    parse_times,
+    resolve_range,
 )
-from lusoma.scan.builtin.layout.day_axis import DayAxis, find_day_axes
+from lusoma.scan.builtin.layout.day_axis import DayAxis, find_day_axes, find_day_labels
 from lusoma.scan.builtin.layout.placement import Placement
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_axis import TimeAxis, build_time_axis
-from lusoma.scan.builtin.layout.time_labels import find_label_runs, resembles_time
+from lusoma.scan.builtin.layout.time_labels import find_label_runs, is_time_line, resembles_time
 from lusoma.scan.builtin.text import enclose_lines, sort_lines
 
 # A cell of single letters over this many days spells a word such as LUNCH.
@@ -51,6 +53,9 @@ class _Grid:
         self._day_direction = day_axis.direction
         self._time_direction = day_axis.direction.perpendicular
         self._are_days_headings = _are_days_headings(sheet, day_axis)
+        if self._are_days_headings:
+            # A heading may be centred above its table.
+            extent = Span(0, extent.high)
         self._time_axes = self._find_time_axes(extent)
         if self._time_axes:
             extent = Span(
@@ -60,6 +65,11 @@ class _Grid:
         self._box = Box(extent, extent).replace_span(
             self._day_direction, enclose_spans(self._day_bands)
         )
+
+    @property
+    def _has_course_rows(self) -> bool:
+        has_day_columns = self._day_direction is Direction.HORIZONTAL and len(self._day_bands) > 2
+        return has_day_columns and not self._time_axes
 
     def place_cells(self) -> Iterator[Placement]:
         if len(self._day_bands) == 1 and not self._time_axes:
@@ -119,7 +129,11 @@ class _Grid:
     def _find_day_bands(self, extent: Span) -> list[Span]:
         boxes = [label.box for label in self._day_axis.labels]
         if self._are_days_headings:
-            limits = [box.y.low for box in boxes] + [self._sheet.box.y.high]
+            headers = [axis.box for axis in self._time_axes if axis.box.y.high > boxes[-1].y.low]
+            bottom = max(
+                map(self._sheet.find_table_bottom, headers), default=self._sheet.box.y.high
+            )
+            limits = [box.y.low for box in boxes] + [bottom]
             return [Span(*ends) for ends in pairwise(limits)]
         return find_bands(self._sheet, boxes, self._day_direction, extent)
 
@@ -164,6 +178,8 @@ class _Grid:
             for part in split_at_slots(self._sheet, cell, axis, direction, self._box):
                 if time := axis.get_time_range(part.box.get_span(direction)):
                     yield time, part
+        elif self._has_course_rows and (time := _parse_bare_range(cell.lines[0].text)):
+            yield time, self._add_row_heading(Cell(cell.box, cell.lines[1:]))
 
     def _add_row_heading(self, cell: Cell) -> Cell:
         """Add the course to `cell` when the table has a row for each course and no time axis."""
@@ -178,15 +194,24 @@ def _are_days_headings(sheet: Sheet, axis: DayAxis) -> bool:
     """Return whether each day label heads the rows of its classes, alone or next to the times."""
     if axis.direction is Direction.HORIZONTAL:
         return False
-    rows = [sheet.find_enclosure(label.box).y for label in axis.labels]
+    boxes = [label.box for label in axis.labels]
+    if len(find_day_labels(sheet)) == 1:
+        times = [line for line in sheet.lines if is_time_line(line)]
+        if all(line.box.y.center > boxes[0].y.high for line in times):
+            return True
+    rows = [Span(box.y.low, sheet.grow_span(box.y, axis.direction, box.x).high) for box in boxes]
     return all(
-        sum(
-            row.contains(line.box.y.center) and not resembles_time(line.text)
-            for line in sheet.lines
-        )
-        == 1
+        line.box in boxes or len(line.text) == 1 or resembles_time(line.text)
         for row in rows
+        for line in sheet.lines
+        if row.contains(line.box.y.center)
     )
+
+
+def _parse_bare_range(text: str) -> TimeRange | None:
+    """Return the range of a `text` such as "8-10"."""
+    times = parse_times(text)
+    return resolve_range(*times) if len(times) == 2 and resembles_time(text) else None
 
 
 def _reconcile_times(printed: TimeRange, drawn: TimeRange | None) -> TimeRange:

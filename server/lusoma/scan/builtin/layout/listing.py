@@ -53,8 +53,7 @@ def place_list_rows(sheet: Sheet) -> list[Placement]:
         ruled_lines = _select_row(body, sheet.find_enclosure(printed.box).y)
         own_columns = _read_columns(header, lines)
         columns = _complete_columns(own_columns, _read_columns(header, ruled_lines), columns)
-        schedule = parse_schedule(own_columns.get("time", "")) or parse_schedule(printed.text)
-        meetings = schedule or [
+        meetings = _read_schedule(lines, own_columns, printed) or [
             (weekday, printed.time)
             for weekday in _read_weekdays(lines, own_columns)
             or _inherit_weekday(sheet, day_labels, printed)
@@ -118,6 +117,16 @@ def _select_row(lines: Sequence[TextLine], band: Span) -> list[TextLine]:
 def _read_columns(header: Header | None, lines: list[TextLine]) -> dict[ColumnKind, str]:
     row = header.split_row(lines) if header else {}
     return {kind: join_lines(members) for kind, members in row.items()}
+
+
+def _read_schedule(
+    lines: list[TextLine], columns: dict[ColumnKind, str], printed: _PrintedRange
+) -> list[tuple[int, TimeRange]]:
+    """Return the meetings of a row that prints each day next to its time."""
+    schedule = parse_schedule(columns.get("time", "")) or parse_schedule(printed.text)
+    row_schedule = parse_schedule(join_lines(lines))
+    has_several_days = len({weekday for weekday, _ in row_schedule}) > 1
+    return max(schedule, row_schedule, key=len) if has_several_days else schedule
 
 
 def _read_weekdays(lines: list[TextLine], columns: dict[ColumnKind, str]) -> list[int]:

@@ -9,7 +9,7 @@ from statistics import median
 import numpy as np
 from numpy.typing import NDArray
 
-from lusoma.scan.builtin.geometry import Box, Direction, Span, group_connected
+from lusoma.scan.builtin.geometry import Box, Direction, Span, find_runs, group_connected
 from lusoma.scan.builtin.imaging.morphology import Pixels, transpose_image
 from lusoma.scan.builtin.imaging.separators import Separators
 from lusoma.scan.builtin.text import TextLine, enclose_lines, sort_lines
@@ -20,6 +20,8 @@ MIN_SIDE_COVERAGE = 0.55
 SAMPLE_COUNT = 24
 # Colours whose channels sum to within this step count as one fill.
 FILL_LEVEL_STEP = 48
+# In line heights, from the outermost label of a header to the border of its table.
+MAX_BORDER_DISTANCE = 3
 
 
 @dataclass(frozen=True)
@@ -75,10 +77,26 @@ class Sheet:
     def find_enclosure(self, box: Box) -> Box:
         """Grow `box` on each side to the nearest separator, or to the edge of the page."""
         # The second round ignores marks, such as an underline, that are short next to the cell.
-        x = self._grow(box.x, Direction.HORIZONTAL, box.y)
-        y = self._grow(box.y, Direction.VERTICAL, x)
-        x = self._grow(box.x, Direction.HORIZONTAL, y)
-        return Box(x, self._grow(box.y, Direction.VERTICAL, x))
+        x = self.grow_span(box.x, Direction.HORIZONTAL, box.y)
+        y = self.grow_span(box.y, Direction.VERTICAL, x)
+        x = self.grow_span(box.x, Direction.HORIZONTAL, y)
+        return Box(x, self.grow_span(box.y, Direction.VERTICAL, x))
+
+    def grow_span(self, span: Span, direction: Direction, across: Span) -> Span:
+        """Grow `span` along `direction` to the nearest separators that cover `across`."""
+        if (direction, across) not in self._sides:
+            is_side = self.measure_coverage(direction, across) >= MIN_SIDE_COVERAGE
+            self._sides[direction, across] = [-1, *np.flatnonzero(is_side).tolist(), len(is_side)]
+        sides = self._sides[direction, across]
+        inner = span.expand(-min(span.length, self.line_height) / 3)
+        high_index = min(bisect_left(sides, inner.high), len(sides) - 1)
+        return Span(sides[bisect_left(sides, inner.low) - 1] + 1, sides[high_index])
+
+    def find_table_bottom(self, header: Box) -> int:
+        """Return where the vertical rules that cross `header` end, or else where the page ends."""
+        x = header.x.expand(MAX_BORDER_DISTANCE * self.line_height)
+        ruled_spans = find_runs(self.separators.vertical[:, x.low : x.high].any(axis=1))
+        return next((s for s in ruled_spans if s.contains(header.y.center)), self.box.y).high
 
     def group_cells(self, lines: Sequence[TextLine]) -> list[Cell]:
         """Group `lines` that no separator divides. A merged cell is one group."""
@@ -105,12 +123,3 @@ class Sheet:
         levels = samples.sum(axis=1) // FILL_LEVEL_STEP
         usual = samples[levels == np.bincount(levels.astype(int), minlength=1).argmax()]
         return np.asarray(usual.sum(axis=0) / max(len(usual), 1), np.float64)
-
-    def _grow(self, span: Span, direction: Direction, across: Span) -> Span:
-        if (direction, across) not in self._sides:
-            is_side = self.measure_coverage(direction, across) >= MIN_SIDE_COVERAGE
-            self._sides[direction, across] = [-1, *np.flatnonzero(is_side).tolist(), len(is_side)]
-        sides = self._sides[direction, across]
-        inner = span.expand(-min(span.length, self.line_height) / 3)
-        high_index = min(bisect_left(sides, inner.high), len(sides) - 1)
-        return Span(sides[bisect_left(sides, inner.low) - 1] + 1, sides[high_index])

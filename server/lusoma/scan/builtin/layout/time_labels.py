@@ -18,8 +18,11 @@ MAX_LABEL_LINE_GAP = 3.4
 
 _LABEL_WORD_PATTERN = re.compile(
     r"to|from|[ap]\.?m|noon|hrs|hour|period|slot|lecture|session|time|break|lunch|recess|tea"
-    r"|morning|afternoon|evening",
+    r"|morning|afternoon|evening|till|lesson",
     re.IGNORECASE,
+)
+_DATE_PATTERN = re.compile(
+    r"\b\d\d?([-/])\d\d?\1(20)?\d\d\b(?![-:.])|\b\d\d?\.\d\d?\.20\d\d\b|\b20\d\d[-/](20)?2\d"
 )
 
 
@@ -50,7 +53,7 @@ def resembles_time(text: str) -> bool:
     remainder = _LABEL_WORD_PATTERN.sub("", remove_times(text))
     has_digits = sum(map(str.isdigit, text)) > 2 or bool(parse_times(text))
     is_code = re.search(r"[A-Z]{2}[ -]?\d{3}", _LABEL_WORD_PATTERN.sub("", text))
-    is_date = re.search(r"\b\d\d?([-/])\d\d?\1(20)?\d\d\b(?![-:.])|\b20\d\d[-/](20)?2\d", text)
+    is_date = _DATE_PATTERN.search(text)
     return (
         has_digits
         and not (is_code or is_date)
@@ -72,14 +75,16 @@ def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]
             return is_aligned or _share_header_row(sheet, first, second)
         return is_aligned or _are_adjacent_ends(sheet, first, second)
 
+    def share_label(first: TextLine, second: TextLine) -> bool:
+        is_aligned = first.box.get_span(direction).is_aligned_with(second.box.get_span(direction))
+        return is_aligned or _is_divided_range(sheet, first, second)
+
     runs = []
     for lines in group_connected(list(filter(is_time_line, sheet.lines)), share_run):
         extent = enclose_spans(line.box.get_span(across) for line in lines)
         if len(lines) > 1:
             lines += _find_misread_lines(sheet, lines, extent, across)
-        groups = group_connected(
-            lines, lambda a, b: a.box.get_span(direction).is_aligned_with(b.box.get_span(direction))
-        )
+        groups = group_connected(lines, share_label)
         labels = sorted(map(TimeLabel, groups), key=lambda item: item.box.get_span(direction).low)
         runs.append(labels if direction is Direction.HORIZONTAL else _pair_ends(sheet, labels))
     return runs + _find_bare_hours(sheet, direction)
@@ -139,7 +144,16 @@ def _share_header_row(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
     gap = -first.box.y.measure_overlap(second.box.y) / max(first.box.y.length, second.box.y.length)
     if first.box.x.is_aligned_with(second.box.x):
         return gap < MAX_LABEL_LINE_GAP and _are_single_times(first, second)
-    return gap < 1 and sheet.cell_boxes[first.box].y.contains(second.box.y.center)
+    return gap < 2 and sheet.cell_boxes[first.box].y.contains(second.box.y.center)
+
+
+def _is_divided_range(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
+    """Return whether the lines are a start and an end, side by side and alone in their cell."""
+    cell = sheet.cell_boxes[first.box]
+    if cell != sheet.cell_boxes[second.box] or not _are_single_times(first, second):
+        return False
+    row = Box(cell.x, first.box.y)
+    return {line for line in sheet.lines if row.contains_center(line.box)} == {first, second}
 
 
 def _are_adjacent_ends(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
@@ -166,7 +180,7 @@ def _pair_ends(sheet: Sheet, labels: Sequence[TimeLabel]) -> list[TimeLabel]:
             is_nearest = 1.3 * gaps[index] < max(gaps[max(0, index - 1) : index + 2])
             is_open = re.search(r"(?i)([-–—]|to)$", label.readings[0])
             is_close = gaps[index] < MAX_LABEL_LINE_GAP * sheet.line_height
-            is_pair = is_open or (is_close and (len(cellmates) == 2 or is_nearest))
+            is_pair = is_open or sum((is_close, is_nearest, len(cellmates) == 2)) > 1
             if following in cellmates and is_pair and len(label.lines) == 1:
                 label = TimeLabel(label.lines + following.lines)
                 index += 1

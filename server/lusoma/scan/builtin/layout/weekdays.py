@@ -10,12 +10,14 @@ MIN_NAME_SIMILARITY = 72
 MIN_FUZZY_LENGTH = 5
 
 _DATE_WORD_PATTERN = re.compile(
-    r"st|nd|rd|th|and|every|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|.",
+    r"st|nd|rd|th|and|every|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|."
+    r"|day|morning|afternoon|evening|online|physical",
     re.IGNORECASE,
 )
 _INITIALS = {"th": 4, "tu": 2, "sa": 6, "su": 7, "mo": 1, "we": 3, "fr": 5}
 _INITIALS |= {"m": 1, "t": 2, "w": 3, "r": 4, "f": 5, "s": 6}
 _INITIAL_PATTERN = re.compile("|".join(_INITIALS))
+_TITLE_PATTERN = re.compile(r"time ?table|schedule|lectures|classes|^day ?:", re.IGNORECASE)
 
 
 def parse_weekday(word: str) -> int | None:
@@ -34,6 +36,9 @@ def parse_weekday(word: str) -> int | None:
 
 def parse_day_label(text: str) -> list[int]:
     """Return the weekdays of a label that holds only day names and a date, as "Mon 15 March"."""
+    if match := re.fullmatch(r"(\w+) to (\w+)|(mon\w*) ?[-–] ?(fri\w*)", text, re.IGNORECASE):
+        first, last = map(parse_weekday, filter(None, match.groups()))
+        return list(range(first, last + 1)) if first and last else []
     weekdays = []
     for word in re.findall(r"(?<![\dA-Za-z])[A-Za-z]+", text):
         if weekday := parse_weekday(word):
@@ -44,8 +49,19 @@ def parse_day_label(text: str) -> list[int]:
     return [] if is_code else weekdays
 
 
+def parse_day_title(text: str) -> int | None:
+    """Return the only day of a title that starts or ends with it, as "Timetable (Saturday)"."""
+    words = re.findall(r"\w+", text.lower())
+    names = [word for word in words if word in DAY_NAMES]
+    if len(names) == 1 and names[0] in (words[0], words[-1]) and _TITLE_PATTERN.search(text):
+        return parse_weekday(names[0])
+    return None
+
+
 def parse_day_initials(text: str) -> list[int]:
     """Return the weekdays of a run of initials such as "MWF" or "TTh"."""
+    if text.strip(".,") in ("Mr", "Mrs", "Ms"):
+        return []
     # Tesseract reads the final F of "MWF" as an E.
     letters = re.sub(r"[\s,/&.-]", "", text.replace("MWE", "MWF").lower())
     initials = _INITIAL_PATTERN.findall(letters)
