@@ -129,3 +129,19 @@ def test_only_an_identical_line_reuses_a_reading():
     page = segment_texts("BSE 4206", "BSE 4208", "BSE 4206")
 
     assert find_originals(page.lines) == [0, 1, 0]
+
+
+def test_the_moire_pattern_of_a_screen_is_no_separator():
+    pixels = np.full((300, 700, 3), 240, np.uint8)
+    pixels[80:200:6, 100:400] = 225
+
+    assert not segment_page(pixels, GLYPH_HEIGHT).separators.horizontal.any()
+
+
+def test_finds_a_rotated_word_that_is_smaller_than_the_other_text():
+    image = Image.new("RGB", (300, 200), "white")
+    ImageDraw.Draw(image).text((150, 100), "FRIDAY", "black", ImageFont.load_default(15), "mm")
+
+    page = segment_page(np.asarray(image.rotate(90, expand=True)), GLYPH_HEIGHT)
+
+    assert sum(line.is_vertical for line in page.lines) == 1

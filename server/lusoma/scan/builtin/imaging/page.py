@@ -45,13 +45,12 @@ MAX_PAGE_PIXELS = 8_000_000
 MAX_LINE_COUNT = 1500
 QUARTER_TURN = np.array([[0.0, 1, 0], [-1, 0, 0], [0, 0, 1]])
 ORIENTATION_SAMPLE_SIZE = 6
-# Mean confidences: upside-down text never reaches the first, nor sideways text the second, and
-# a page that stays below the third in every rotation has no text.
+# Mean confidences: upside-down text never reaches the first, and a page that stays below the
+# second in both half turns has no text.
 UPRIGHT_CONFIDENCE = 80
-HORIZONTAL_CONFIDENCE = 62
 MIN_TEXT_CONFIDENCE = 35
-# The other orientation replaces the surveyed one only when it reads better by this much.
-SURVEY_BONUS = 15
+# Sideways text is segmented into single letters, and stays below this share of words.
+HORIZONTAL_WORD_SHARE = 0.75
 
 
 @dataclass(frozen=True)
@@ -71,8 +70,8 @@ def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
     )
     if survey is None:
         return None
-    best_confidence, best_page = float(MIN_TEXT_CONFIDENCE), None
-    for is_sideways in (survey.is_sideways, not survey.is_sideways):
+
+    def segment_rotation(is_sideways: bool) -> Page:
         source_height = survey.glyph_width if is_sideways else survey.glyph_height
         straightened, scale = warp_image(
             color,
@@ -80,14 +79,13 @@ def prepare_page(color: Pixels, recognizer: TextRecognizer) -> Page | None:
             scale=min(max(source_height, MIN_GLYPH_HEIGHT), MAX_GLYPH_HEIGHT) / source_height,
             max_pixel_count=MAX_PAGE_PIXELS,
         )
-        confidence, page = _turn_upright(
-            segment_page(straightened, source_height * scale), recognizer
-        )
-        if confidence > best_confidence:
-            best_confidence, best_page = confidence + SURVEY_BONUS, page
-        if confidence >= HORIZONTAL_CONFIDENCE:
-            break
-    return best_page
+        return segment_page(straightened, source_height * scale)
+
+    page = segment_rotation(survey.is_sideways)
+    if _measure_word_share(page) < HORIZONTAL_WORD_SHARE:
+        page = max(page, segment_rotation(not survey.is_sideways), key=_measure_word_share)
+    confidence, page = _turn_upright(page, recognizer)
+    return page if confidence > MIN_TEXT_CONFIDENCE else None
 
 
 def segment_page(color: Pixels, glyph_height: float) -> Page:
@@ -111,6 +109,13 @@ def segment_page(color: Pixels, glyph_height: float) -> Page:
 def _extract_ink(gray: Pixels, glyph_height: float) -> Pixels:
     backgrounds = estimate_backgrounds(gray, glyph_height)
     return backgrounds.extract_ink(refine_polarity(backgrounds, estimate_polarity(backgrounds)))
+
+
+def _measure_word_share(page: Page) -> float:
+    """Return the share of the text, by width, in lines that are as wide as a word."""
+    boxes = [line.box for line in page.lines if not line.is_vertical]
+    word_width = sum(box.x.length for box in boxes if box.x.length > 2 * box.y.length)
+    return word_width / max(sum(box.x.length for box in boxes), 1)
 
 
 def _turn_upright(page: Page, recognizer: TextRecognizer) -> tuple[float, Page]:

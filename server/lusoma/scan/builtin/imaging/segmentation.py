@@ -106,7 +106,7 @@ def crop_lines(
 
     rotated: list[Box] = []
     for box in sorted(filter(_is_narrow, boxes), key=lambda box: -box.x.length):
-        if box.x.length < 0.7 * glyph_height or any(word.contains_center(box) for word in rotated):
+        if box.x.length < 0.55 * glyph_height or any(word.contains_center(box) for word in rotated):
             continue
         outline = _extend_vertically(box, glyphs, separators)
         parts = [

@@ -33,6 +33,8 @@ MIN_EDGE_LENGTH = 2.0
 MIN_EDGE_CONTRAST = 3
 # JPEG ringing reaches this far from a glyph.
 GLYPH_MARGIN = 0.35
+# Edges that are nowhere farther apart than half a glyph, over this many such steps, are a texture.
+TEXTURE_SAMPLE_COUNT = 7
 # Separators are thickened so that a slightly bent one still covers one pixel row or column.
 SEPARATOR_THICKNESS = 0.3
 
@@ -77,10 +79,12 @@ def add_edges(
 
     def add_horizontal_edges() -> Pixels:
         edges = apply_row_opening(as_pixels(edge_pixels.horizontal > text), length)
+        edges = _remove_texture(edges, glyph_height)
         return apply_dilation(rules.horizontal | edges, 1, thickness)
 
     def add_vertical_edges() -> Pixels:
         edges = apply_opening(as_pixels(edge_pixels.vertical > text), 1, length)
+        edges = _remove_texture(edges, glyph_height)
         return apply_dilation(rules.vertical | edges, thickness, 1)
 
     return Separators(*run_concurrent_steps(add_horizontal_edges, add_vertical_edges))
@@ -98,6 +102,18 @@ def remove_underlines(separators: Separators, lines: list[Box], glyph_height: fl
         region = horizontal[Box(x, y).slices]
         region[~(region[:, :margin].all(axis=1) | region[:, -margin:].all(axis=1))] = 0
     return Separators(horizontal, separators.vertical)
+
+
+def _remove_texture(edges: Pixels, glyph_height: float) -> Pixels:
+    """Drop the edges that fill an area, as the moiré pattern in a photo of a screen does."""
+    step = max(1, int(glyph_height / 2))
+    samples = np.ascontiguousarray(apply_dilation(edges, step, step)[::step, ::step])
+    texture = apply_opening(samples, TEXTURE_SAMPLE_COUNT, TEXTURE_SAMPLE_COUNT)
+    if not texture.any():
+        return edges
+    texture = apply_dilation(texture, 3 * TEXTURE_SAMPLE_COUNT, 3 * TEXTURE_SAMPLE_COUNT)
+    mask = cv2.resize(texture, edges.shape[::-1], interpolation=cv2.INTER_NEAREST)
+    return as_pixels(edges > mask)
 
 
 def _find_horizontal_rules(ink: Pixels, strokes: Pixels, glyph_height: float) -> Pixels:
