@@ -17,6 +17,7 @@ from lusoma.scan.builtin.content.phrases import split_phrases
 from lusoma.scan.builtin.content.spelling import unify_labels
 from lusoma.scan.builtin.content.wording import clean_text
 from lusoma.scan.builtin.geometry import Direction
+from lusoma.scan.builtin.layout.axis_labels import find_axis_labels
 from lusoma.scan.builtin.layout.grid import place_grid_cells
 from lusoma.scan.builtin.layout.listing import place_list_rows
 from lusoma.scan.builtin.layout.nested_grid import place_nested_cells
@@ -41,10 +42,13 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
 
 def _list_layouts(sheet: Sheet) -> list[list[Placement]]:
     """Return the placements in each possible layout. Of equally full ones, the first wins."""
-    if nested := place_nested_cells(sheet):
+    labels = find_axis_labels(sheet)
+    if nested := place_nested_cells(sheet, labels):
         return [add_row_rooms(sheet, nested)]
-    grids = [add_row_rooms(sheet, place_grid_cells(sheet, direction)) for direction in Direction]
-    rows = place_list_rows(sheet)
+    grids = [
+        add_row_rooms(sheet, place_grid_cells(sheet, labels, direction)) for direction in Direction
+    ]
+    rows = place_list_rows(sheet, labels)
     # A list without a day column may be a key that repeats the classes of a grid.
     has_day_column = any("day" in row.columns for row in rows)
     return [rows, *grids] if has_day_column else [*grids, rows]

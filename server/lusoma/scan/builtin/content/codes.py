@@ -38,6 +38,8 @@ class Code:
 
 def find_codes(text: str) -> list[Code]:
     """Return everything in `text` that has the form of a course code. Some rooms have it too."""
+    if not any(map(str.isdigit, text)):
+        return []
     codes = []
     for match in _CODE_PATTERN.finditer(_repair_characters(text)):
         prefix, separator, number, suffix = match.groups()

@@ -87,11 +87,14 @@ _CLEANING_RULES = (
     (r"(?i)^(lecturer|instructor|teacher|tutor|faculty|staff|venue|location|room) ?: ?", ""),
     (r"(?i)^((course|unit|course unit|subject) ?: ?|(course )?code$)", ""),
 )
+_CLEANING_PATTERNS = [
+    (re.compile(pattern), replacement) for pattern, replacement in _CLEANING_RULES
+]
 
 
 def clean_text(text: str) -> str:
-    for pattern, replacement in _CLEANING_RULES:
-        text = re.sub(pattern, replacement, text)
+    for pattern, replacement in _CLEANING_PATTERNS:
+        text = pattern.sub(replacement, text)
     return text
 
 

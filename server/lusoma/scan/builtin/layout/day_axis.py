@@ -59,9 +59,9 @@ def find_day_labels(sheet: Sheet) -> list[DayLabel]:
     return labels
 
 
-def find_day_axes(sheet: Sheet, direction: Direction) -> list[DayAxis]:
-    """Return each run of day labels along `direction`; a page may hold several tables."""
-    remaining = find_day_labels(sheet)
+def find_day_axes(sheet: Sheet, labels: list[DayLabel], direction: Direction) -> list[DayAxis]:
+    """Return each run of `labels` along `direction`; a page may hold several tables."""
+    remaining = labels
     if len(remaining) < 3:
         remaining = _find_initials(sheet, direction) or remaining
     runs: list[list[DayLabel]] = []

@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
+from lusoma.scan.builtin.layout.axis_labels import AxisLabels
 from lusoma.scan.builtin.layout.bands import find_bands
 from lusoma.scan.builtin.layout.blocks import extend_blocks
 from lusoma.scan.builtin.layout.cell_splitting import (
@@ -22,41 +23,41 @@ from lusoma.scan.builtin.layout.clock_times import (
     parse_times,
     resolve_range,
 )
-from lusoma.scan.builtin.layout.day_axis import DayAxis, find_day_axes, find_day_labels
+from lusoma.scan.builtin.layout.day_axis import DayAxis
 from lusoma.scan.builtin.layout.placement import Placement
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_axis import TimeAxis, build_time_axis
-from lusoma.scan.builtin.layout.time_labels import find_label_runs, is_time_line, resembles_time
+from lusoma.scan.builtin.layout.time_labels import TimeLabel, resembles_time
 from lusoma.scan.builtin.text import enclose_lines, sort_lines
 
 # A cell of single letters over this many days spells a word such as LUNCH.
 MIN_BANNER_DAY_COUNT = 3
 
 
-def place_grid_cells(sheet: Sheet, day_direction: Direction) -> list[Placement]:
+def place_grid_cells(sheet: Sheet, labels: AxisLabels, day_direction: Direction) -> list[Placement]:
     """Return the placements of each grid whose day labels run along `day_direction`."""
     across = day_direction.perpendicular
-    axes = find_day_axes(sheet, day_direction)
+    axes = labels.day_axes[day_direction]
     limits = [axis.box.get_span(across).low for axis in axes] + [sheet.box.get_span(across).high]
     return [
         placement
         for axis, ends in zip(axes, pairwise(limits), strict=True)
-        for placement in _Grid(sheet, axis, Span(*ends)).place_cells()
+        for placement in _Grid(sheet, labels, axis, Span(*ends)).place_cells()
     ]
 
 
 class _Grid:
-    def __init__(self, sheet: Sheet, day_axis: DayAxis, extent: Span) -> None:
+    def __init__(self, sheet: Sheet, labels: AxisLabels, day_axis: DayAxis, extent: Span) -> None:
         """`extent` runs in the time direction, from the day labels to the next table."""
         self._sheet = sheet
         self._day_axis = day_axis
         self._day_direction = day_axis.direction
         self._time_direction = day_axis.direction.perpendicular
-        self._are_days_headings = _are_days_headings(sheet, day_axis)
+        self._are_days_headings = _are_days_headings(sheet, labels, day_axis)
         if self._are_days_headings:
             # A heading may be centred above its table.
             extent = Span(0, extent.high)
-        self._time_axes = self._find_time_axes(extent)
+        self._time_axes = self._find_time_axes(labels.time_runs[self._time_direction], extent)
         if self._time_axes:
             extent = Span(
                 extent.low, min(extent.high, max(axis.extent.high for axis in self._time_axes))
@@ -89,12 +90,12 @@ class _Grid:
                 for time, part in self._split_by_time(cell):
                     yield Placement(weekday, time, part)
 
-    def _find_time_axes(self, extent: Span) -> list[TimeAxis]:
+    def _find_time_axes(self, runs: list[list[TimeLabel]], extent: Span) -> list[TimeAxis]:
         """Return the header of times, followed by any that is repeated between the days."""
         days = self._day_axis.box.get_span(self._day_direction)
         day_spans = [label.box.get_span(self._day_direction) for label in self._day_axis.labels]
         axes = []
-        for run in find_label_runs(self._sheet, self._time_direction):
+        for run in runs:
             labels = [
                 label
                 for label in run
@@ -190,14 +191,14 @@ class _Grid:
         return Cell(cell.box, sort_lines(heading) + cell.lines)
 
 
-def _are_days_headings(sheet: Sheet, axis: DayAxis) -> bool:
+def _are_days_headings(sheet: Sheet, labels: AxisLabels, axis: DayAxis) -> bool:
     """Return whether each day label heads the rows of its classes, alone or next to the times."""
     if axis.direction is Direction.HORIZONTAL:
         return False
     boxes = [label.box for label in axis.labels]
-    if len(find_day_labels(sheet)) == 1:
-        times = [line for line in sheet.lines if is_time_line(line)]
-        if all(line.box.y.center > boxes[0].y.high for line in times):
+    if len(labels.days) == 1:
+        times = [label for run in labels.time_runs[Direction.HORIZONTAL] for label in run]
+        if all(label.box.y.center > boxes[0].y.high for label in times):
             return True
     rows = [Span(box.y.low, sheet.grow_span(box.y, axis.direction, box.x).high) for box in boxes]
     return all(

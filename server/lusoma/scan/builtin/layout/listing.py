@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span
+from lusoma.scan.builtin.layout.axis_labels import AxisLabels
 from lusoma.scan.builtin.layout.bands import find_bands
 from lusoma.scan.builtin.layout.clock_times import (
     TimeRange,
@@ -14,11 +15,11 @@ from lusoma.scan.builtin.layout.clock_times import (
     resolve_range,
 )
 from lusoma.scan.builtin.layout.columns import Header, find_header
-from lusoma.scan.builtin.layout.day_axis import DayLabel, find_day_labels
+from lusoma.scan.builtin.layout.day_axis import DayLabel
 from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, ColumnKind, Placement
 from lusoma.scan.builtin.layout.schedules import parse_schedule
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
-from lusoma.scan.builtin.layout.time_labels import find_label_runs, is_time_line
+from lusoma.scan.builtin.layout.time_labels import is_time_line
 from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label
 from lusoma.scan.builtin.text import TextLine, join_lines, sort_lines
 
@@ -33,16 +34,15 @@ class _PrintedRange:
     text: str
 
 
-def place_list_rows(sheet: Sheet) -> list[Placement]:
-    ranges = _find_ranges(sheet)
+def place_list_rows(sheet: Sheet, labels: AxisLabels) -> list[Placement]:
+    ranges = _find_ranges(sheet, labels)
     if not ranges:
         return []
     above = [line for line in sheet.lines if line.box.y.center < ranges[0].box.y.low]
     header = find_header(sheet, above, ranges[-1].box.y.high)
     body = [line for line in sheet.lines if not header or line.box.y.center > header.y.high]
     bands = find_bands(sheet, [item.box for item in ranges], Direction.VERTICAL, sheet.box.x)
-    day_labels = find_day_labels(sheet)
-    headings = _find_day_headings(body, day_labels, ranges[0])
+    headings = _find_day_headings(body, labels.days, ranges[0])
     placements = []
     columns: dict[ColumnKind, str] = {}
     for printed, band in zip(ranges, bands, strict=True):
@@ -56,7 +56,7 @@ def place_list_rows(sheet: Sheet) -> list[Placement]:
         meetings = _read_schedule(lines, own_columns, printed) or [
             (weekday, printed.time)
             for weekday in _read_weekdays(lines, own_columns)
-            or _inherit_weekday(sheet, day_labels, printed)
+            or _inherit_weekday(sheet, labels.days, printed)
         ]
         content = [line for line in lines if not (is_time_line(line) or parse_day_label(line.text))]
         cells = sorted(sheet.group_cells(content), key=lambda cell: cell.box.x.low)
@@ -92,10 +92,10 @@ def _complete_columns(
     return own if COURSE_COLUMNS & own.keys() else previous | own
 
 
-def _find_ranges(sheet: Sheet) -> list[_PrintedRange]:
+def _find_ranges(sheet: Sheet, labels: AxisLabels) -> list[_PrintedRange]:
     """Return the first time range of each row, top to bottom."""
     candidates = []
-    for label in max(find_label_runs(sheet, Direction.VERTICAL), key=len, default=[]):
+    for label in max(labels.time_runs[Direction.VERTICAL], key=len, default=[]):
         parsed = (times for text in label.readings if len(times := parse_times(text)) > 1)
         if time := next(filter(None, (resolve_range(*times[:2]) for times in parsed)), None):
             candidates.append(_PrintedRange(time, label.box, label.readings[0]))

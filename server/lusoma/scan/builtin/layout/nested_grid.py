@@ -3,21 +3,21 @@
 from collections.abc import Iterator
 
 from lusoma.scan.builtin.geometry import Box, Direction, Span
+from lusoma.scan.builtin.layout.axis_labels import AxisLabels
 from lusoma.scan.builtin.layout.bands import find_bands
-from lusoma.scan.builtin.layout.day_axis import find_day_axes
 from lusoma.scan.builtin.layout.placement import Placement
 from lusoma.scan.builtin.layout.sheet import Sheet
 from lusoma.scan.builtin.layout.time_axis import build_time_axis
-from lusoma.scan.builtin.layout.time_labels import TimeLabel, find_label_runs
+from lusoma.scan.builtin.layout.time_labels import TimeLabel
 
 
-def place_nested_cells(sheet: Sheet) -> list[Placement]:
+def place_nested_cells(sheet: Sheet, axis_labels: AxisLabels) -> list[Placement]:
     """Return no placements unless several time ranges stand under each of several days."""
     placements: list[Placement] = []
-    for axis in find_day_axes(sheet, Direction.HORIZONTAL):
+    for axis in axis_labels.day_axes[Direction.HORIZONTAL]:
         if len(axis.labels) == 1:
             continue
-        runs = sorted(find_label_runs(sheet, axis.direction), key=lambda run: run[0].box.y.low)
+        runs = sorted(axis_labels.time_runs[axis.direction], key=lambda run: run[0].box.y.low)
         body = Span(axis.box.y.high, sheet.box.y.high)
         header = next((run for run in runs if body.contains(run[0].box.y.low)), [])
         bands = find_bands(sheet, [label.box for label in axis.labels], axis.direction, body)

@@ -65,7 +65,9 @@ def is_time_line(line: TextLine) -> bool:
     return resembles_time(line.text) and any(map(parse_times, (line.text, *line.alternatives)))
 
 
-def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]:
+def find_label_runs(
+    sheet: Sheet, time_lines: list[TextLine], direction: Direction
+) -> list[list[TimeLabel]]:
     """Return each row, or each column, of time labels, ordered along `direction`."""
     across = direction.perpendicular
 
@@ -80,7 +82,7 @@ def find_label_runs(sheet: Sheet, direction: Direction) -> list[list[TimeLabel]]
         return is_aligned or _is_divided_range(sheet, first, second)
 
     runs = []
-    for lines in group_connected(list(filter(is_time_line, sheet.lines)), share_run):
+    for lines in group_connected(time_lines, share_run):
         extent = enclose_spans(line.box.get_span(across) for line in lines)
         if len(lines) > 1:
             lines += _find_misread_lines(sheet, lines, extent, across)
@@ -161,7 +163,7 @@ def _are_adjacent_ends(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
     if not (first.box.y.is_aligned_with(second.box.y) and _are_single_times(first, second)):
         return False
     outline = enclose_lines((first, second))
-    between = [line for line in sheet.lines if outline.contains_center(line.box)]
+    between = (line for line in sheet.lines if outline.contains_center(line.box))
     is_near = outline.x.length < 3 * (first.box.x.length + second.box.x.length)
     return is_near and sum(len(line.text) > len("to") for line in between) == 2
 
