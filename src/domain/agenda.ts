@@ -1,5 +1,5 @@
 import { addDays, clampDate, isInRange, type IsoDate } from './dates';
-import type { Occurrence } from './occurrences';
+import { listOccurrences, type Occurrence } from './occurrences';
 import type { Records, Semester } from './records';
 import { listScheduledDates, type Schedule } from './recurrence';
 import { filterBySemester, findCurrentSemester } from './semesters';
@@ -47,7 +47,9 @@ export function findNearestDate(
     schedules
       .flatMap((schedule) => listScheduledDates(schedule, semester, { startDate, endDate }))
       .sort();
+  // Most schedules are weekly, so the first week is searched before the whole year.
   return (
+    listSortedDates(origin, addDays(origin, 6)).at(0) ??
     listSortedDates(origin, addDays(origin, SEARCH_DAYS)).at(0) ??
     listSortedDates(addDays(origin, -SEARCH_DAYS), origin).at(-1) ??
     null
@@ -62,6 +64,15 @@ function findNearestClassDate(records: Records, date: IsoDate): IsoDate | null {
 export function findNextClassDate(records: Records, today: IsoDate): IsoDate | null {
   const date = findNearestClassDate(records, addDays(today, 1));
   return date && date > today ? date : null;
+}
+
+export function findNextClassDay(
+  records: Records,
+  today: IsoDate
+): { date: IsoDate; occurrences: Occurrence[] } | null {
+  const date = findNextClassDate(records, today);
+  if (!date) return null;
+  return { date, occurrences: listOccurrences(records, { startDate: date, endDate: date }) };
 }
 
 /** Returns `today` during the semester, and otherwise the nearest date that has classes. */

@@ -1,18 +1,21 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findFeaturedClass, findNextClassDate, isActiveClass } from '../../domain/agenda';
+import { findFeaturedClass, findNextClassDay, isActiveClass } from '../../domain/agenda';
 import { countDays, getMinuteOfDay, type IsoDate } from '../../domain/dates';
 import { formatDate } from '../../domain/formatting';
 import { listOccurrences } from '../../domain/occurrences';
 import { useNow } from '../../hooks/useClock';
-import { useAllRecords, useCurrentSemester } from '../../store/PlannerProvider';
+import { useSyncControl } from '../../hooks/useManualSync';
+import { useAllRecords, useCurrentCourses, useCurrentSemester } from '../../store/PlannerProvider';
+import { RowList, type RowSection } from '../layout/RowList';
 import { NoSemesterState } from '../semesters/NoSemesterState';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { AgendaList } from './AgendaList';
 import { ClassHero } from './ClassHero';
+import { listAgendaRows } from './listAgendaRows';
 import { NoClassesCard } from './NoClassesCard';
+import { useUpcomingRows } from './useUpcomingRows';
 
 type Props = { today: IsoDate };
 
@@ -20,12 +23,20 @@ export function DayOverview({ today }: Props) {
   const { t } = useTranslation();
   const records = useAllRecords();
   const currentSemester = useCurrentSemester();
+  const courses = useCurrentCourses();
+  const syncControl = useSyncControl();
   const minuteOfDay = getMinuteOfDay(useNow());
   const occurrences = useMemo(
     () => listOccurrences(records, { startDate: today, endDate: today }),
     [records, today]
   );
   const featuredClass = findFeaturedClass(occurrences, minuteOfDay);
+  const hasClassLeft = featuredClass !== null;
+  const nextClassDay = useMemo(
+    () => (hasClassLeft ? null : findNextClassDay(records, today)),
+    [hasClassLeft, records, today]
+  );
+  const upcomingRows = useUpcomingRows(today);
 
   function renderSummary() {
     if (!currentSemester) return <NoSemesterState />;
@@ -42,31 +53,25 @@ export function DayOverview({ today }: Props) {
     );
   }
 
-  return (
-    <>
-      {renderSummary()}
-      {occurrences.length > 0 && (
-        <AgendaList
-          title={t('today.yourDay')}
-          occurrences={occurrences}
-          minuteOfDay={minuteOfDay}
-        />
-      )}
-      {!featuredClass && <NextClassDay today={today} />}
-    </>
-  );
-}
+  const sections: RowSection[] = [
+    {
+      key: 'today',
+      title: t('today.yourDay'),
+      data: listAgendaRows(occurrences, courses, minuteOfDay)
+    }
+  ];
+  if (nextClassDay) {
+    const { date } = nextClassDay;
+    const day = countDays(today, date) === 1 ? t('common.tomorrow') : formatDate(date, 'long');
+    sections.push({
+      key: 'nextClassDay',
+      title: t('today.nextClasses', { day }),
+      data: listAgendaRows(nextClassDay.occurrences, courses)
+    });
+  }
+  if (currentSemester) {
+    sections.push({ key: 'upcoming', title: t('today.upcoming.title'), data: upcomingRows });
+  }
 
-function NextClassDay({ today }: Props) {
-  const { t } = useTranslation();
-  const records = useAllRecords();
-  const occurrences = useMemo(() => {
-    const date = findNextClassDate(records, today);
-    return date ? listOccurrences(records, { startDate: date, endDate: date }) : [];
-  }, [records, today]);
-
-  const date = occurrences[0]?.date;
-  if (!date) return null;
-  const day = countDays(today, date) === 1 ? t('common.tomorrow') : formatDate(date, 'long');
-  return <AgendaList title={t('today.nextClasses', { day })} occurrences={occurrences} />;
+  return <RowList header={renderSummary()} sections={sections} refreshControl={syncControl} />;
 }

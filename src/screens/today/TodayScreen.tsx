@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScreenBody } from '../../components/layout/Screen';
 import { TabLayout } from '../../components/layout/TabLayout';
 import { DayOverview } from '../../components/today/DayOverview';
-import { UpcomingAssessments } from '../../components/today/UpcomingAssessments';
 import { IconButton } from '../../components/ui/IconButton';
 import { formatDate, joinDetails } from '../../domain/formatting';
 import { getWeekNumber } from '../../domain/semesters';
 import { useToday } from '../../hooks/useClock';
-import { useSyncControl } from '../../hooks/useManualSync';
 import { useCurrentSemester, useProfile } from '../../store/PlannerProvider';
 import { useTheme } from '../../store/ThemeProvider';
 
@@ -19,7 +16,6 @@ export function TodayScreen() {
   const currentSemester = useCurrentSemester();
   const profile = useProfile();
   const today = useToday();
-  const syncControl = useSyncControl();
   const weekNumber = currentSemester && getWeekNumber(currentSemester, today, profile.weekStart);
 
   return (
@@ -39,10 +35,7 @@ export function TodayScreen() {
         />
       }
     >
-      <ScreenBody refreshControl={syncControl}>
-        <DayOverview today={today} />
-        {currentSemester && <UpcomingAssessments today={today} />}
-      </ScreenBody>
+      <DayOverview today={today} />
     </TabLayout>
   );
 }
