@@ -89,6 +89,7 @@ def test_a_name_without_a_code_is_the_label():
         ("EC19P52/EC1\n9P53", ["EC19P52", "EC19P53"]),
         ("MTH101, PHY101, CHM101", ["MTH101", "PHY101", "CHM101"]),
         ("A1-DS A2-RDBMS", ["DS", "RDBMS"]),
+        ("Chemistry -B1 /Maths- B2", ["Chemistry", "Maths"]),
         ("AI Lab B1 / ADA Lab B2", ["AI Lab", "ADA Lab"]),
         ("NLP (JO)\nDBMS (KM)", ["NLP", "DBMS"]),
     ],

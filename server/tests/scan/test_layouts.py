@@ -107,22 +107,6 @@ def test_reads_a_row_for_each_course_with_times_under_the_days():
     assert read_slots(rows) == ["1 08:00-09:30 CSC1100", "3 14:00-16:00 CSC1100"]
 
 
-def test_list_rows_share_a_merged_day_cell():
-    rows = [
-        ["Day", "Time", "Course"],
-        ["Friday", "0800-1100", "CSC1100"],
-        [MERGE_UP, "1400-1700", "MTH2203"],
-    ]
-
-    assert read_slots(rows) == ["5 08:00-11:00 CSC1100", "5 14:00-17:00 MTH2203"]
-
-
-def test_list_row_repeats_on_each_of_its_days():
-    rows = [["Code", "Days", "Time"], ["CSC1100", "MW", "6:00pm-8:00pm"]]
-
-    assert read_slots(rows) == ["1 18:00-20:00 CSC1100", "3 18:00-20:00 CSC1100"]
-
-
 def test_joins_touching_slots_of_one_class():
     rows = [TIME_HEADER, ["Mon", "CSC1100", "CSC1100", "CSC1100"], ["Tue", "", "", ""]]
 
@@ -198,12 +182,6 @@ def test_reads_times_that_are_repeated_under_each_day():
     assert read_slots(rows) == ["1 10:00-12:00 CSC1100", "2 08:00-12:00 MTH2203"]
 
 
-def test_a_lecturers_title_is_no_list_of_day_initials():
-    rows = [["Code", "Time", "Lecturer"], ["CSC1100", "6:00pm-8:00pm", "Ms\nNakato"]]
-
-    assert read_slots(rows) == []
-
-
 def test_a_room_column_after_each_slot_gives_the_room():
     rows = [
         ["Day", "8-10", "Venue", "10-12", "Venue"],
@@ -212,20 +190,6 @@ def test_a_room_column_after_each_slot_gives_the_room():
     ]
 
     assert [item.course.room for item in interpret_sheet(build_sheet(rows))] == ["NLT", "LLT 2"]
-
-
-def test_list_row_keeps_each_day_with_its_own_time():
-    rows = [
-        ["Code", "Day", "Time", "Day", "Time"],
-        ["CSC1100", "Mon", "8:00-10:00", "Wed", "2:00-4:00"],
-        ["MTH2203", "Tue", "8:00-10:00", "", ""],
-    ]
-
-    assert read_slots(rows) == [
-        "1 08:00-10:00 CSC1100",
-        "2 08:00-10:00 MTH2203",
-        "3 14:00-16:00 CSC1100",
-    ]
 
 
 def test_reads_a_row_for_each_course_with_bare_hours_under_the_days():
@@ -244,3 +208,19 @@ def test_a_venue_column_gives_the_room_of_each_row():
     rooms = [item.course.room for item in interpret_sheet(build_sheet(rows))]
 
     assert rooms == ["Main Hall", "Lab 4", "NLT"]
+
+
+def test_course_and_venue_columns_under_a_day_are_one_class():
+    rows = [
+        ["Time", "Monday", MERGE_LEFT, "Tuesday", MERGE_LEFT],
+        [MERGE_UP, "Course", "Venue", "Course", "Venue"],
+        ["8-10", "CSC1100", "JQB119", "", ""],
+        ["10-12", "", "", "MTH2203", "Library"],
+    ]
+
+    courses = [item.course for item in interpret_sheet(build_sheet(rows))]
+
+    assert [(course.label, course.room) for course in courses] == [
+        ("CSC1100", "JQB119"),
+        ("MTH2203", "Library"),
+    ]

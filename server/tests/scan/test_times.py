@@ -25,6 +25,7 @@ def fit_labels(*labels):
         ("2.00-3.00", "14:00-15:00"),
         ("8-10am", "08:00-10:00"),
         ("8:-9", "08:00-09:00"),
+        ("2:0:PM-2:55:PM", "14:00-14:55"),
         ("11-1pm", "11:00-13:00"),
         ("7-9pm", "19:00-21:00"),
         ("11.00 AM - 12.00 AM", "11:00-12:00"),
@@ -91,3 +92,9 @@ def test_parses_days_and_times_written_together(text, expected):
 
 def test_axis_keeps_clearly_printed_slots_that_overlap():
     assert fit_labels("2:00-4:00", "4:00-6:00", "5:00-7:00")[1:] == ["16:00-18:00", "17:00-19:00"]
+
+
+def test_a_misread_minute_does_not_shift_the_other_labels():
+    labels = [["8:30-10:09", "8:30-10:00"], ["10:15-11:45", "10:15-1:45"], ["12:00-1:30"]]
+
+    assert list(map(format_range, fit_ranges(labels)))[1:] == ["10:15-11:45", "12:00-13:30"]

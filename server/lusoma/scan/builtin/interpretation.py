@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from lusoma.scan.builtin.content.code_roles import assign_code_roles, remove_group_names
-from lusoma.scan.builtin.content.courses import parse_columns, parse_courses
+from lusoma.scan.builtin.content.courses import add_details, parse_columns, parse_courses
 from lusoma.scan.builtin.content.fragments import join_fragments, resolve_dittos
 from lusoma.scan.builtin.content.legend import read_legend
 from lusoma.scan.builtin.content.meetings import (
@@ -15,14 +15,14 @@ from lusoma.scan.builtin.content.meetings import (
 )
 from lusoma.scan.builtin.content.phrases import split_phrases
 from lusoma.scan.builtin.content.spelling import unify_labels
-from lusoma.scan.builtin.content.wording import clean_text
 from lusoma.scan.builtin.geometry import Direction
 from lusoma.scan.builtin.layout.axis_labels import find_axis_labels
+from lusoma.scan.builtin.layout.detail_columns import apply_detail_columns
 from lusoma.scan.builtin.layout.grid import place_grid_cells
 from lusoma.scan.builtin.layout.listing import place_list_rows
 from lusoma.scan.builtin.layout.nested_grid import place_nested_cells
 from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, Placement
-from lusoma.scan.builtin.layout.room_column import add_row_rooms
+from lusoma.scan.builtin.layout.sections import place_section_rows
 from lusoma.scan.builtin.layout.sheet import Sheet
 
 
@@ -43,10 +43,13 @@ def interpret_sheet(sheet: Sheet) -> list[Meeting]:
 def _list_layouts(sheet: Sheet) -> list[list[Placement]]:
     """Return the placements in each possible layout. Of equally full ones, the first wins."""
     labels = find_axis_labels(sheet)
+    if sections := place_section_rows(sheet, labels.days):
+        return [sections]
     if nested := place_nested_cells(sheet, labels):
-        return [add_row_rooms(sheet, nested)]
+        return [apply_detail_columns(sheet, nested)]
     grids = [
-        add_row_rooms(sheet, place_grid_cells(sheet, labels, direction)) for direction in Direction
+        apply_detail_columns(sheet, place_grid_cells(sheet, labels, direction))
+        for direction in Direction
     ]
     rows = place_list_rows(sheet, labels)
     # A list without a day column may be a key that repeats the classes of a grid.
@@ -65,8 +68,7 @@ def _read_meetings(placements: list[Placement]) -> list[Meeting]:
             courses = parse_columns(placement.columns)
         else:
             courses = parse_courses(phrases, placement.cell.box, titles)
-            if room := clean_text(placement.columns.get("room", "")):
-                courses = [replace(course, room=course.room or room) for course in courses]
+            courses = [add_details(course, placement.columns) for course in courses]
         meetings += [
             Meeting(placement.weekday, placement.time, course, placement.cell.box)
             for course in courses

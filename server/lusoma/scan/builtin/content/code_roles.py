@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import combinations, pairwise
+from statistics import median_low
 
 from rapidfuzz import fuzz
 
@@ -36,8 +37,14 @@ def assign_code_roles(cells: Sequence[list[Phrase]]) -> list[list[Phrase]]:
         if 3 * count > counts[form] or number_counts[form] > 3
     }
 
+    # Among codes such as "DCIT205", a code such as "JQB19" is a room.
+    min_digit_count = min(3, median_low([len(code.number) for code in codes] or [0]))
+
     def assign_role(phrase: Phrase) -> Phrase:
-        is_room = phrase.code and _get_form(phrase.code) not in course_forms
+        code = phrase.code
+        is_room = code and (
+            _get_form(code) not in course_forms or len(code.number) < min_digit_count
+        )
         return replace(phrase, role=Role.ROOM) if is_room else phrase
 
     return [[assign_role(phrase) for phrase in phrases] for phrases in cells]

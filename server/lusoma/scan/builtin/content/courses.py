@@ -56,6 +56,13 @@ def parse_columns(columns: dict[ColumnKind, str]) -> list[Course]:
     return [Course(label, name, fields.get("lecturer"), fields.get("room"))]
 
 
+def add_details(course: Course, columns: dict[ColumnKind, str]) -> Course:
+    """Fill the room and the lecturer that `course` lacks from the `columns` beside its cell."""
+    fields = {kind: clean_text(text) or None for kind, text in columns.items()}
+    room, lecturer = course.room or fields.get("room"), course.lecturer or fields.get("lecturer")
+    return replace(course, room=room, lecturer=lecturer)
+
+
 def _split_classes(phrases: list[Phrase], titles: Collection[str]) -> list[list[Phrase]]:
     starts = [
         index

@@ -37,7 +37,11 @@ def join_fragments(placements: Sequence[Placement]) -> list[Placement]:
             cells = joined[-1].cell, placement.cell
             coded_count = sum(bool(find_codes(cell.text)) for cell in cells)
             is_field = is_field_grid and course_prefixes.isdisjoint(_list_prefixes(placement.cell))
-            if _are_adjacent(*cells) and (coded_count == 1 or is_field):
+            if (
+                not placement.is_complete
+                and _are_adjacent(*cells)
+                and (coded_count == 1 or is_field)
+            ):
                 cell = Cell(
                     enclose_boxes(cell.box for cell in cells), cells[0].lines + cells[1].lines
                 )

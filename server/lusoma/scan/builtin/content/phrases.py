@@ -36,9 +36,7 @@ _BATCH_PATTERN = re.compile(
     r"(?:^|(?<=[ /,]))((?:(?i:div|batch)[- ])?[A-HS](?:\d|[Il](?=[-:] ?\w{2})) ?[-:] ?)"
     r"(?=[A-Za-z]{2})"
 )
-_TRAILING_BATCH_PATTERN = re.compile(
-    r"(\w[^|/,]*?(?i:lab))(?: ?- ?|(?<=[A-Z]{2} \w{3}) )([A-D][1-4Il])(?: ?[|/,]|$)"
-)
+_TRAILING_BATCH_PATTERN = re.compile(r"(\w[^|/,]*?)(?: ?- ?| \d?)([A-D][1-4Il])(?: ?[|/,]|$)")
 _STRAY_MARK_PATTERN = re.compile(r"\W*(?:[a-z]{1,2}|[A-Z])\W*")
 _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 
@@ -46,7 +44,7 @@ _BRACKET_PATTERN = re.compile(r"[(\[{]([^()\[\]{}]*)(?:[)\]}]|$)")
 def split_phrases(lines: Sequence[TextLine]) -> list[Phrase]:
     phrases = []
     for text, line in _join_continued_lines(lines):
-        text = _TRAILING_BATCH_PATTERN.sub(r"\2-\1 ", extract_time_range(text)[1])
+        text = _move_batches_forward(extract_time_range(text)[1])
         position = 0
         for code in find_codes(text):
             before = text[position : code.start]
@@ -56,6 +54,13 @@ def split_phrases(lines: Sequence[TextLine]) -> list[Phrase]:
                 position = code.end
         phrases += _split_brackets(text[position:], line)
     return [phrase for phrase in phrases if any(map(str.isalnum, phrase.text))]
+
+
+def _move_batches_forward(text: str) -> str:
+    """Rewrite "AI Lab B1 / Maths-B2" as "B1-AI Lab B2-Maths". A lone "Lab B1" is a room."""
+    if len(_TRAILING_BATCH_PATTERN.findall(text)) > 1 or re.search(r"(?i)lab ?- ?[A-D]", text):
+        return _TRAILING_BATCH_PATTERN.sub(r"\2-\1 ", text)
+    return text
 
 
 def _join_continued_lines(lines: Sequence[TextLine]) -> list[tuple[str, TextLine]]:

@@ -29,7 +29,7 @@ _ONLINE = r"(?i:online|virtual|zoom|google.meet)\s?\d*"
 _BREAK_PATTERN = re.compile(
     r"""(\w+\W+){0,3} (break|lunch|recess) (\W+\w+){0,3}
     | (\w+\W+)? (interval|prayers?)
-    | (free|off|holiday|nil|none|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
+    | (free|off|holiday|nil|no|none|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
       (\ ?(slot|period|day|hour|time))?
     | .* \b (no|don.?t\ have) \ (class|lecture) .*
     | end\ of\ .*""",
@@ -75,8 +75,8 @@ _NOTE_PATTERN = re.compile(
 # Applied in order, each as a pattern and its replacement.
 _CLEANING_RULES = (
     # A capital I that was read as a bar or a small L: in a numeral, or among capitals.
-    (r"(?<=[ -])[|Il]{3}(?=$|[ )])", "III"),
-    (r"(?<=[ -])[|Il]{2}(?=$|[ )])", "II"),
+    (r"(?<=[ -])[|Il]{3}(?=$|[ )])|(?<=[A-Z]{2}[ -])[Iilt]{3}$", "III"),
+    (r"(?<=[ -])[|Il]{2}(?=$|[ )])|(?<=[A-Z]{2}[ -])[Iilt]{2}$", "II"),
     (r"(?<=[ -])[|l](?=$|[ )])|(?<=-) ?[!\]](?=$| )", "I"),
     (r"(?<=[A-Z])l(?=[A-Z]*\b)|\bl(?=o?[A-Z]+\b)", "I"),
     (r"\b0(?=[a-z]{3})", "O"),

@@ -1,18 +1,15 @@
 """Finds the row or the column that each label of an axis stands for."""
 
-import re
 from collections.abc import Sequence
 from itertools import pairwise
 
 import numpy as np
 
-from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_spans, find_runs
+from lusoma.scan.builtin.geometry import Box, Direction, Span, find_runs
 from lusoma.scan.builtin.layout.sheet import Sheet
 
 # The share of the table that a separator crosses when it divides two unruled labels.
 MIN_BODY_COVERAGE = 0.3
-
-_DETAIL_HEADING_PATTERN = re.compile(r"room|rm|venue|lecturer|staff", re.IGNORECASE)
 
 
 def find_bands(sheet: Sheet, labels: Sequence[Box], direction: Direction, body: Span) -> list[Span]:
@@ -44,26 +41,7 @@ def find_bands(sheet: Sheet, labels: Sequence[Box], direction: Direction, body: 
             )
         if highs[-1] > spans[-1].center + reach:
             highs[-1] = min(highs[-1], max(lows[-1] + pitch, spans[-1].center + pitch // 2))
-    bands = [Span(low, high) for low, high in zip(lows, highs, strict=True)]
-    return _add_detail_columns(sheet, labels, bands) if direction is Direction.HORIZONTAL else bands
-
-
-def _add_detail_columns(sheet: Sheet, labels: Sequence[Box], bands: list[Span]) -> list[Span]:
-    """Extend `bands` over the columns headed "Room" or "Lecturer", if most labels have one."""
-    columns = [
-        sheet.cell_boxes[line.box].x
-        for line in sheet.lines
-        if _DETAIL_HEADING_PATTERN.fullmatch(line.text)
-        and line.box.y.is_aligned_with(labels[0].y)
-        and not any(band.contains(line.box.x.center) for band in bands)
-    ]
-    if 2 * len(columns) <= len(bands):
-        return bands
-    limits = [band.low for band in bands[1:]] + [sheet.box.x.high]
-    return [
-        enclose_spans([band, *(column for column in columns if band.low < column.center < limit)])
-        for band, limit in zip(bands, limits, strict=True)
-    ]
+    return [Span(low, high) for low, high in zip(lows, highs, strict=True)]
 
 
 def _find_boundary(sheet: Sheet, between: Span, direction: Direction, body: Span) -> int:

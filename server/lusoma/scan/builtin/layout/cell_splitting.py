@@ -125,7 +125,7 @@ def _are_separate_classes(parts: list[Cell], direction: Direction, line_height: 
     if any(second.low - first.high < min_gap for first, second in pairwise(spans)):
         return False
     are_repeated = len({part.text for part in parts}) == 1
-    are_centered = all(
+    are_centered = direction is Direction.HORIZONTAL and all(
         abs(span.center - part.box.get_span(direction).center) < line_height / 2
         for span, part in zip(spans, parts, strict=True)
     )

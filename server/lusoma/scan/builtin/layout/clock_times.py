@@ -120,6 +120,8 @@ def format_time(minutes: int) -> str:
 
 
 def repair_digits(text: str) -> str:
+    """Return `text`, at the same length, with its times written in digits and as "h:mm"."""
+    text = re.sub(r"(?i)(?<=\d:0):(?=[ap]m)", "0", re.sub(r"(?i)(?<=\d\d):(?=[ap]m)", " ", text))
     return _MISREAD_DIGITS_PATTERN.sub(lambda match: match[0].translate(_DIGIT_REPAIRS), text)
 
 

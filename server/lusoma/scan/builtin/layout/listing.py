@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import replace
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span
@@ -10,32 +10,25 @@ from lusoma.scan.builtin.layout.axis_labels import AxisLabels
 from lusoma.scan.builtin.layout.bands import find_bands
 from lusoma.scan.builtin.layout.clock_times import (
     TimeRange,
-    extract_time_range,
-    parse_times,
-    resolve_range,
 )
 from lusoma.scan.builtin.layout.columns import Header, find_header
 from lusoma.scan.builtin.layout.day_axis import DayLabel
 from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, ColumnKind, Placement
+from lusoma.scan.builtin.layout.printed_ranges import PrintedRange, find_printed_ranges
 from lusoma.scan.builtin.layout.schedules import parse_schedule
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_labels import is_time_line
 from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label
-from lusoma.scan.builtin.text import TextLine, join_lines, sort_lines
+from lusoma.scan.builtin.text import TextLine, group_rows, join_lines, sort_lines
 
-# A line with this many words in lower case is a sentence of a notice.
-MIN_PROSE_WORD_COUNT = 4
+# Fewer cells with a code in one row may be a course and its room.
+MIN_CLASS_COLUMN_COUNT = 3
 
-
-@dataclass(frozen=True)
-class _PrintedRange:
-    time: TimeRange
-    box: Box
-    text: str
+_COURSE_HEADING_PATTERN = re.compile(r"[A-Z]{2,8} ?\d{3}\w*\W\D*[A-Za-z]{4}\D*")
 
 
 def place_list_rows(sheet: Sheet, labels: AxisLabels) -> list[Placement]:
-    ranges = _find_ranges(sheet, labels)
+    ranges = find_printed_ranges(sheet, labels)
     if not ranges:
         return []
     above = [line for line in sheet.lines if line.box.y.center < ranges[0].box.y.low]
@@ -61,12 +54,38 @@ def place_list_rows(sheet: Sheet, labels: AxisLabels) -> list[Placement]:
         content = [line for line in lines if not (is_time_line(line) or parse_day_label(line.text))]
         cells = sorted(sheet.group_cells(content), key=lambda cell: cell.box.x.low)
         row = Cell(Box(sheet.box.x, band), [line for cell in cells for line in cell.lines])
-        placements += [Placement(weekday, time, row, columns) for weekday, time in meetings]
-    return placements
+        row_columns = columns
+        if header and not COURSE_COLUMNS & columns.keys():
+            row_columns = columns | _read_course_heading(sheet, printed)
+        placements += [Placement(weekday, time, row, row_columns) for weekday, time in meetings]
+    return _split_class_columns(sheet, placements)
+
+
+def _read_course_heading(sheet: Sheet, printed: PrintedRange) -> dict[ColumnKind, str]:
+    """Return the nearest heading such as "ALA 315 - Popular Science" above a row, if any."""
+    above = (line for line in sheet.lines if line.box.y.high < printed.box.y.low)
+    for line, *others in reversed(group_rows(above)):
+        if not others and _COURSE_HEADING_PATTERN.fullmatch(line.text):
+            return {"code": line.text}
+    return {}
+
+
+def _split_class_columns(sheet: Sheet, rows: list[Placement]) -> list[Placement]:
+    """Make each cell a class of its own when the list has a column for each student group."""
+    cells = [sheet.group_cells(row.cell.lines) for row in rows]
+    if any(COURSE_COLUMNS & row.columns.keys() for row in rows) or all(
+        sum(bool(find_codes(cell.text)) for cell in row) < MIN_CLASS_COLUMN_COUNT for row in cells
+    ):
+        return rows
+    return [
+        replace(row, cell=cell, is_complete=True)
+        for row, parts in zip(rows, cells, strict=True)
+        for cell in parts
+    ]
 
 
 def _find_day_headings(
-    lines: list[TextLine], labels: list[DayLabel], first: _PrintedRange
+    lines: list[TextLine], labels: list[DayLabel], first: PrintedRange
 ) -> list[Span]:
     """Return the rows of the day labels if they head sections, rather than stand in a column."""
     rows = [label.box.y for label in labels if len(_select_row(lines, label.box.y)) == 1]
@@ -75,7 +94,7 @@ def _find_day_headings(
     return rows if starts_with_heading and is_each_day_once else []
 
 
-def _clip_band(band: Span, printed: _PrintedRange, headings: list[Span]) -> Span:
+def _clip_band(band: Span, printed: PrintedRange, headings: list[Span]) -> Span:
     center = printed.box.y.center
     return Span(
         max([band.low, *(row.high for row in headings if row.center < center)]),
@@ -92,24 +111,6 @@ def _complete_columns(
     return own if COURSE_COLUMNS & own.keys() else previous | own
 
 
-def _find_ranges(sheet: Sheet, labels: AxisLabels) -> list[_PrintedRange]:
-    """Return the first time range of each row, top to bottom."""
-    candidates = []
-    for label in max(labels.time_runs[Direction.VERTICAL], key=len, default=[]):
-        parsed = (times for text in label.readings if len(times := parse_times(text)) > 1)
-        if time := next(filter(None, (resolve_range(*times[:2]) for times in parsed)), None):
-            candidates.append(_PrintedRange(time, label.box, label.readings[0]))
-    for line in sheet.lines:
-        is_prose = len(re.findall(r"\b[a-z]{2,}\b(?<![ap]m)", line.text)) >= MIN_PROSE_WORD_COUNT
-        if (time := extract_time_range(line.text)[0]) and (find_codes(line.text) or not is_prose):
-            candidates.append(_PrintedRange(time, line.box, line.text))
-    ranges: list[_PrintedRange] = []
-    for candidate in candidates:
-        if not any(candidate.box.y.is_aligned_with(other.box.y) for other in ranges):
-            ranges.append(candidate)
-    return sorted(ranges, key=lambda item: item.box.y.center)
-
-
 def _select_row(lines: Sequence[TextLine], band: Span) -> list[TextLine]:
     return sort_lines(line for line in lines if band.contains(line.box.y.center))
 
@@ -120,7 +121,7 @@ def _read_columns(header: Header | None, lines: list[TextLine]) -> dict[ColumnKi
 
 
 def _read_schedule(
-    lines: list[TextLine], columns: dict[ColumnKind, str], printed: _PrintedRange
+    lines: list[TextLine], columns: dict[ColumnKind, str], printed: PrintedRange
 ) -> list[tuple[int, TimeRange]]:
     """Return the meetings of a row that prints each day next to its time."""
     schedule = parse_schedule(columns.get("time", "")) or parse_schedule(printed.text)
@@ -140,7 +141,7 @@ def _read_weekdays(lines: list[TextLine], columns: dict[ColumnKind, str]) -> lis
     return next(filter(None, options), [])
 
 
-def _inherit_weekday(sheet: Sheet, labels: list[DayLabel], printed: _PrintedRange) -> list[int]:
+def _inherit_weekday(sheet: Sheet, labels: list[DayLabel], printed: PrintedRange) -> list[int]:
     """Return the day of the merged cell beside a row, or else of the heading above it."""
     headings = [
         label

@@ -36,7 +36,8 @@ def _place_day(
     axis = build_time_axis(sheet, labels, Direction.HORIZONTAL, body)
     if axis is None:
         return
-    area = Box(axis.extent, Span(axis.box.y.high, sheet.find_table_bottom(axis.box)))
+    header = sheet.grow_span(axis.box.y, Direction.VERTICAL, axis.extent)
+    area = Box(axis.extent, Span(header.high, sheet.find_table_bottom(axis.box)))
     for cell in sheet.group_cells([line for line in sheet.lines if area.contains_center(line.box)]):
         if time := axis.get_time_range(cell.box.x):
             yield Placement(weekday, time, cell)

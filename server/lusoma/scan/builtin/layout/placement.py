@@ -17,5 +17,7 @@ class Placement:
     weekday: int
     time: TimeRange
     cell: Cell
-    # The text of a list's row, by the kind of its column's heading.
+    # The text of the cell's row, by the kind of its column's heading.
     columns: dict[ColumnKind, str] = field(default_factory=dict)
+    # True when the layout shows that the cell is not a field of the class next to it.
+    is_complete: bool = False

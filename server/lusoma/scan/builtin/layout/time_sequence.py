@@ -120,6 +120,7 @@ def _find_cheapest_path(
     digit_cost: float,
 ) -> tuple[float, list[TimeRange]]:
     duration, gap = spacing
+    end_remainders = _list_common([option.end % 5 for options in likely for option in options])[:1]
     undisputed = {options[0] for options in likely if len(set(options)) == 1}
 
     def compute_transition_cost(previous: TimeRange, option: TimeRange) -> float:
@@ -141,7 +142,8 @@ def _find_cheapest_path(
             cost += UNUSUAL_HOUR_COST * (option.start < USUAL_START or option.end > USUAL_END)
             cost += digit_cost * _count_corrections(readings, option)
             cost += _compute_deviation_cost(option.duration, duration)
-            cost += 0 if option in likely[index] else UNREAD_COST
+            if option not in likely[index]:
+                cost += UNREAD_COST + MAX_DIGIT_COST * (option.end % 5 not in end_remainders)
             extended.append((cost, [*path, option]))
         if not extended:
             return math.inf, []

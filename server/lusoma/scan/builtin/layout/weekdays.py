@@ -11,7 +11,7 @@ MIN_FUZZY_LENGTH = 5
 
 _DATE_WORD_PATTERN = re.compile(
     r"st|nd|rd|th|and|every|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|."
-    r"|day|morning|afternoon|evening|online|physical",
+    r"|day|morning|afternoon|evening|online|physical|[ap]m",
     re.IGNORECASE,
 )
 _INITIALS = {"th": 4, "tu": 2, "sa": 6, "su": 7, "mo": 1, "we": 3, "fr": 5}
