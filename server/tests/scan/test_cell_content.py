@@ -99,7 +99,7 @@ def test_splits_parallel_classes(text, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["LUNCH BREAK", "Short Recess", "Free", "Juma Prayers", "No classes", "L\nU\nN"]
+    "text", ["LUNCH BREAK", "Short Recess", "Free", "XX", "Juma Prayers", "No classes", "L\nU\nN"]
 )
 def test_a_break_is_no_class(text):
     assert read_courses(text) == []

@@ -17,6 +17,7 @@ DAY_HEADER = ["", "Monday", "Tuesday", "Wednesday"]
         ("Thrusday", [4]),
         ("Fri 19 March", [5]),
         ("Mon/Wed", [1, 3]),
+        ("Wed 24 J ul", [3]),
         ("Tue to Thu", [2, 3, 4]),
         ("Monday (Evening)", [1]),
     ],
@@ -224,3 +225,15 @@ def test_course_and_venue_columns_under_a_day_are_one_class():
         ("CSC1100", "JQB119"),
         ("MTH2203", "Library"),
     ]
+
+
+def test_rows_with_an_empty_day_cell_belong_to_the_day_above():
+    rows = [
+        TIME_HEADER,
+        ["Mon", "", "", ""],
+        ["", "CSC1100", "", ""],
+        ["Tue", "STA1101", "", ""],
+        ["", "", "MTH2203", ""],
+    ]
+
+    assert [slot[0] for slot in read_slots(rows)] == ["1", "2", "2"]

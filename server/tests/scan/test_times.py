@@ -98,3 +98,7 @@ def test_a_misread_minute_does_not_shift_the_other_labels():
     labels = [["8:30-10:09", "8:30-10:00"], ["10:15-11:45", "10:15-1:45"], ["12:00-1:30"]]
 
     assert list(map(format_range, fit_ranges(labels)))[1:] == ["10:15-11:45", "12:00-13:30"]
+
+
+def test_axis_keeps_a_slot_that_is_repeated_for_parallel_classes():
+    assert fit_labels(*["6:00pm-7:30pm"] * 3) == ["18:00-19:30"] * 3

@@ -12,6 +12,7 @@ from lusoma.scan.builtin.content.courses import Course
 from lusoma.scan.builtin.content.spelling import fold_lookalikes
 from lusoma.scan.builtin.geometry import Box, Direction
 from lusoma.scan.builtin.layout.clock_times import TimeRange
+from lusoma.scan.builtin.layout.weekdays import DAY_NAMES
 from lusoma.scan.builtin.text import RELIABLE_CONFIDENCE
 
 # Slots printed as "8:30-9:29" and "9:30-10:29" touch.
@@ -50,6 +51,8 @@ def discard_noise(meetings: Sequence[Meeting]) -> list[Meeting]:
     def is_course(label: str) -> bool:
         if find_codes(label):
             return True
+        if label.lower() in DAY_NAMES:
+            return False
         is_word = len(label.replace(" ", "")) > 3
         lower_case_count = sum(map(str.islower, label.split()))
         if is_coded_sheet:

@@ -29,7 +29,7 @@ _ONLINE = r"(?i:online|virtual|zoom|google.meet)\s?\d*"
 _BREAK_PATTERN = re.compile(
     r"""(\w+\W+){0,3} (break|lunch|recess) (\W+\w+){0,3}
     | (\w+\W+)? (interval|prayers?)
-    | (free|off|holiday|nil|no|none|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
+    | (free|off|holiday|nil|no|none|x+|n/?a|tb[ad]|empty|vacant|tea|assembly|weekend|day\ off)
       (\ ?(slot|period|day|hour|time))?
     | .* \b (no|don.?t\ have) \ (class|lecture) .*
     | end\ of\ .*""",
@@ -78,7 +78,7 @@ _CLEANING_RULES = (
     (r"(?<=[ -])[|Il]{3}(?=$|[ )])|(?<=[A-Z]{2}[ -])[Iilt]{3}$", "III"),
     (r"(?<=[ -])[|Il]{2}(?=$|[ )])|(?<=[A-Z]{2}[ -])[Iilt]{2}$", "II"),
     (r"(?<=[ -])[|l](?=$|[ )])|(?<=-) ?[!\]](?=$| )", "I"),
-    (r"(?<=[A-Z])l(?=[A-Z]*\b)|\bl(?=o?[A-Z]+\b)", "I"),
+    (r"(?<=[A-Z])l(?=[A-Z]*\b)|\bl(?=o?[A-Z]+\b)|\b1(?=[Oo]T\b)", "I"),
     (r"\b0(?=[a-z]{3})", "O"),
     (r"(?<=[A-Z]{2})O(?=\d\b)", "0"),
     (r"\b((?i:lab|room|hall)|LLT)(?=\d)", r"\1 "),

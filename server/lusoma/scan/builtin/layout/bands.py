@@ -44,6 +44,17 @@ def find_bands(sheet: Sheet, labels: Sequence[Box], direction: Direction, body: 
     return [Span(low, high) for low, high in zip(lows, highs, strict=True)]
 
 
+def add_unlabelled_rows(sheet: Sheet, bands: list[Span], header: Box) -> list[Span]:
+    """Extend `bands` downwards when each label stands only in the first of its ruled rows."""
+    header_bottom = sheet.grow_span(header.y, Direction.VERTICAL, header.x).high
+    if bands[0].low - header_bottom > sheet.line_height or any(
+        lower.low - upper.high < sheet.line_height for upper, lower in pairwise(bands)
+    ):
+        return bands
+    limits = [*(band.low for band in bands), max(bands[-1].high, sheet.find_table_bottom(header))]
+    return [Span(*ends) for ends in pairwise(limits)]
+
+
 def _find_boundary(sheet: Sheet, between: Span, direction: Direction, body: Span) -> int:
     """Return the position of a separator in the body, or else of the widest gap in its text."""
     coverage = sheet.measure_coverage(direction, body)[between.low : between.high]

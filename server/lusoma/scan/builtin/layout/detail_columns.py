@@ -9,6 +9,7 @@ from dataclasses import replace
 from lusoma.scan.builtin.geometry import Box
 from lusoma.scan.builtin.layout.placement import ColumnKind, Placement
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
+from lusoma.scan.builtin.layout.weekdays import parse_day_label
 from lusoma.scan.builtin.text import join_lines
 
 # Of the page's width. "Room No" in a wider cell is a field of the title.
@@ -56,7 +57,7 @@ def _read_detail(sheet: Sheet, cell: Cell, headings: list[Box]) -> str:
         line
         for line in sheet.lines
         if line.box.x.measure_overlap(heading.x) > 0
-        and line not in cell.lines
+        and not (line in cell.lines or parse_day_label(line.text))
         # Without rules, the whole column is one cell with its heading.
         and heading.y.high <= (row := sheet.cell_boxes[line.box].y).low
         and row.contains(cell.box.y.center)

@@ -6,7 +6,7 @@ from itertools import pairwise
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span, enclose_boxes, enclose_spans
 from lusoma.scan.builtin.layout.axis_labels import AxisLabels
-from lusoma.scan.builtin.layout.bands import find_bands
+from lusoma.scan.builtin.layout.bands import add_unlabelled_rows, find_bands
 from lusoma.scan.builtin.layout.blocks import extend_blocks
 from lusoma.scan.builtin.layout.cell_splitting import (
     list_inner_boundaries,
@@ -136,7 +136,10 @@ class _Grid:
             )
             limits = [box.y.low for box in boxes] + [bottom]
             return [Span(*ends) for ends in pairwise(limits)]
-        return find_bands(self._sheet, boxes, self._day_direction, extent)
+        bands = find_bands(self._sheet, boxes, self._day_direction, extent)
+        if self._day_direction is Direction.VERTICAL and self._time_axes:
+            return add_unlabelled_rows(self._sheet, bands, self._time_axes[0].box)
+        return bands
 
     def _split_by_day(self, region: Cell) -> Iterator[tuple[int, Cell]]:
         span = region.box.get_span(self._day_direction)

@@ -151,10 +151,9 @@ def _share_header_row(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
 
 def _is_divided_range(sheet: Sheet, first: TextLine, second: TextLine) -> bool:
     """Return whether the lines are a range that is split at its dash, and alone in its cell."""
-    cell = sheet.cell_boxes[first.box]
-    if cell != sheet.cell_boxes[second.box] or not _are_single_times(first, second):
+    row = Box(sheet.cell_boxes[first.box].x, first.box.y)
+    if not (row.contains_center(second.box) and _are_single_times(first, second)):
         return False
-    row = Box(cell.x, first.box.y)
     has_dash = bool(re.search(r"[-–—]", first.text + second.text))
     return has_dash and {line for line in sheet.lines if row.contains_center(line.box)} == {
         first,

@@ -36,7 +36,7 @@ USUAL_END = 22 * MINUTES_PER_HOUR
 IRREGULARITY_COST = 0.7
 OVERLAP_COST = 12.0
 # "4-6" followed by "5-7" is kept as printed only on an axis whose readings agree.
-PARTIAL_OVERLAP_COST = 1.6
+PRINTED_OVERLAP_COST = 1.6
 # Per hour by which a gap or a duration is implausibly long; it decides between am and pm.
 HOUR_COST = 1.0
 PLAUSIBLE_EXCESS_HOURS = 2
@@ -124,9 +124,9 @@ def _find_cheapest_path(
     undisputed = {options[0] for options in likely if len(set(options)) == 1}
 
     def compute_transition_cost(previous: TimeRange, option: TimeRange) -> float:
-        is_staggered = previous < option and option.start < previous.end
-        if is_staggered and {previous, option} <= undisputed:
-            return PARTIAL_OVERLAP_COST
+        is_parallel = previous <= option and option.start < previous.end
+        if is_parallel and {previous, option} <= undisputed:
+            return PRINTED_OVERLAP_COST
         if option.start < previous.end or option == previous:
             return OVERLAP_COST
         return _compute_deviation_cost(option.start - previous.end, gap)

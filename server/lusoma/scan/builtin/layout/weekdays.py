@@ -40,6 +40,8 @@ def parse_day_label(text: str) -> list[int]:
         first, last = map(parse_weekday, filter(None, match.groups()))
         return list(range(first, last + 1)) if first and last else []
     weekdays = []
+    # A short ending after a day of the month is the month, however it was read.
+    text = re.sub(r"(?<=\w{3} \d\d)\D{3,5}$", "", text)
     for word in re.findall(r"(?<![\dA-Za-z])[A-Za-z]+", text):
         if weekday := parse_weekday(word):
             weekdays.append(weekday)
