@@ -28,8 +28,9 @@ async function scrollUntilVisible(page: Page, target: Locator): Promise<void> {
 
 test('tabs, crowded', async ({ page, createAccount, openApp }) => {
   await openApp(await createAccount(CROWDED_RECORDS));
-  await scrollUntilVisible(page, findText(page, 'Essay'));
+  // Captured at the top, because a change of text size invalidates a scrolled list's row offsets.
   await captureScreen(page, 'today-crowded');
+  await scrollUntilVisible(page, findText(page, 'Essay'));
   await openTab(page, 'Timetable');
   await captureScreen(page, 'timetable-crowded');
   await openTab(page, 'Grades');
