@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from lusoma.after_restore import record_restore
 from lusoma.retention import prune_expired_rows
 from tests.api_client import request_code
 from tests.factories import build_account_writes, build_edit, build_upsert
@@ -27,6 +28,8 @@ def prune_database(engine, *, now):
 async def test_pruning_removes_only_expired_rows(device, engine, clock, age, expected_empty_tables):
     await device.push_writes(*build_account_writes(device.user_id))
     await request_code(device.client)
+    with engine.begin() as connection:
+        record_restore(connection, now=clock.now)
 
     prune_database(engine, now=clock.now + age)
 
