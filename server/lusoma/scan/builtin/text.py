@@ -68,6 +68,11 @@ def sort_lines(lines: Iterable[TextLine]) -> list[TextLine]:
     return [line for row in group_rows(lines) for line in row]
 
 
+def select_row(lines: Iterable[TextLine], band: Span) -> list[TextLine]:
+    """Return those of `lines` whose vertical centre is in `band`, in reading order."""
+    return sort_lines(line for line in lines if band.contains(line.box.y.center))
+
+
 def join_lines(lines: Iterable[TextLine]) -> str:
     return " ".join(line.text for line in sort_lines(lines))
 

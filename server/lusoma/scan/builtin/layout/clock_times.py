@@ -121,7 +121,9 @@ def format_time(minutes: int) -> str:
 
 def repair_digits(text: str) -> str:
     """Return `text`, at the same length, with its times written in digits and as "h:mm"."""
-    text = re.sub(r"(?i)(?<=\d:0):(?=[ap]m)", "0", re.sub(r"(?i)(?<=\d\d):(?=[ap]m)", " ", text))
+    # "8:55:AM" becomes "8:55 AM", and "8:0:AM" becomes "8:00AM".
+    text = re.sub(r"(?i)(?<=\d\d):(?=[ap]m)", " ", text)
+    text = re.sub(r"(?i)(?<=\d:0):(?=[ap]m)", "0", text)
     return _MISREAD_DIGITS_PATTERN.sub(lambda match: match[0].translate(_DIGIT_REPAIRS), text)
 
 

@@ -63,6 +63,11 @@ def find_header(sheet: Sheet, lines: Sequence[TextLine], bottom: int) -> Header 
     return Header(y, list(zip(kinds, bands, strict=True)))
 
 
+def read_columns(header: Header | None, lines: Sequence[TextLine]) -> dict[ColumnKind, str]:
+    row = header.split_row(lines) if header else {}
+    return {kind: join_lines(members) for kind, members in row.items()}
+
+
 def _count_kinds(row: list[TextLine]) -> int:
     return len({_classify_heading(line.text) for line in row} - {"other"})
 

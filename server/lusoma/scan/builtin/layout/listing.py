@@ -1,17 +1,14 @@
 """Places the rows of a list, in which each class prints its own time."""
 
 import re
-from collections.abc import Sequence
 from dataclasses import replace
 
 from lusoma.scan.builtin.content.codes import find_codes
 from lusoma.scan.builtin.geometry import Box, Direction, Span
 from lusoma.scan.builtin.layout.axis_labels import AxisLabels
 from lusoma.scan.builtin.layout.bands import find_bands
-from lusoma.scan.builtin.layout.clock_times import (
-    TimeRange,
-)
-from lusoma.scan.builtin.layout.columns import Header, find_header
+from lusoma.scan.builtin.layout.clock_times import TimeRange
+from lusoma.scan.builtin.layout.columns import find_header, read_columns
 from lusoma.scan.builtin.layout.day_axis import DayLabel
 from lusoma.scan.builtin.layout.placement import COURSE_COLUMNS, ColumnKind, Placement
 from lusoma.scan.builtin.layout.printed_ranges import PrintedRange, find_printed_ranges
@@ -19,7 +16,7 @@ from lusoma.scan.builtin.layout.schedules import parse_schedule
 from lusoma.scan.builtin.layout.sheet import Cell, Sheet
 from lusoma.scan.builtin.layout.time_labels import is_time_line
 from lusoma.scan.builtin.layout.weekdays import parse_day_initials, parse_day_label
-from lusoma.scan.builtin.text import TextLine, group_rows, join_lines, sort_lines
+from lusoma.scan.builtin.text import TextLine, group_rows, join_lines, select_row
 
 # Fewer cells with a code in one row may be a course and its room.
 MIN_CLASS_COLUMN_COUNT = 3
@@ -39,13 +36,13 @@ def place_list_rows(sheet: Sheet, labels: AxisLabels) -> list[Placement]:
     placements = []
     columns: dict[ColumnKind, str] = {}
     for printed, band in zip(ranges, bands, strict=True):
-        lines = _select_row(body, _clip_band(band, printed, headings))
+        lines = select_row(body, _clip_band(band, printed, headings))
         if find_codes(printed.text):
             # Another line with a code is a class whose own time is misread.
             lines = [line for line in lines if line.box == printed.box or not find_codes(line.text)]
-        ruled_lines = _select_row(body, sheet.find_enclosure(printed.box).y)
-        own_columns = _read_columns(header, lines)
-        columns = _complete_columns(own_columns, _read_columns(header, ruled_lines), columns)
+        ruled_lines = select_row(body, sheet.find_enclosure(printed.box).y)
+        own_columns = read_columns(header, lines)
+        columns = _complete_columns(own_columns, read_columns(header, ruled_lines), columns)
         meetings = _read_schedule(lines, own_columns, printed) or [
             (weekday, printed.time)
             for weekday in _read_weekdays(lines, own_columns)
@@ -72,10 +69,11 @@ def _read_course_heading(sheet: Sheet, printed: PrintedRange) -> dict[ColumnKind
 
 def _split_class_columns(sheet: Sheet, rows: list[Placement]) -> list[Placement]:
     """Make each cell a class of its own when the list has a column for each student group."""
+    if any(COURSE_COLUMNS & row.columns.keys() for row in rows):
+        return rows
     cells = [sheet.group_cells(row.cell.lines) for row in rows]
-    if any(COURSE_COLUMNS & row.columns.keys() for row in rows) or all(
-        sum(bool(find_codes(cell.text)) for cell in row) < MIN_CLASS_COLUMN_COUNT for row in cells
-    ):
+    coded_counts = (sum(bool(find_codes(cell.text)) for cell in parts) for parts in cells)
+    if max(coded_counts, default=0) < MIN_CLASS_COLUMN_COUNT:
         return rows
     return [
         replace(row, cell=cell, is_complete=True)
@@ -88,7 +86,7 @@ def _find_day_headings(
     lines: list[TextLine], labels: list[DayLabel], first: PrintedRange
 ) -> list[Span]:
     """Return the rows of the day labels if they head sections, rather than stand in a column."""
-    rows = [label.box.y for label in labels if len(_select_row(lines, label.box.y)) == 1]
+    rows = [label.box.y for label in labels if len(select_row(lines, label.box.y)) == 1]
     starts_with_heading = any(row.high <= first.box.y.low for row in rows)
     is_each_day_once = len(rows) <= len({label.weekday for label in labels})
     return rows if starts_with_heading and is_each_day_once else []
@@ -109,15 +107,6 @@ def _complete_columns(
     if len(find_codes(ruled_row.get("code") or ruled_row.get("name", ""))) == 1:
         return ruled_row | {kind: text for kind, text in own.items() if kind == "room"}
     return own if COURSE_COLUMNS & own.keys() else previous | own
-
-
-def _select_row(lines: Sequence[TextLine], band: Span) -> list[TextLine]:
-    return sort_lines(line for line in lines if band.contains(line.box.y.center))
-
-
-def _read_columns(header: Header | None, lines: list[TextLine]) -> dict[ColumnKind, str]:
-    row = header.split_row(lines) if header else {}
-    return {kind: join_lines(members) for kind, members in row.items()}
 
 
 def _read_schedule(

@@ -39,7 +39,11 @@ def find_printed_ranges(sheet: Sheet, labels: AxisLabels) -> list[PrintedRange]:
         is_prose = len(re.findall(r"\b[a-z]{2,}\b(?<![ap]m)", text)) >= MIN_PROSE_WORD_COUNT
         if (time := extract_time_range(text)[0]) and (find_codes(text) or not is_prose):
             candidate = PrintedRange(time, enclose_lines(lines), text)
-            candidates.insert(0 if lines[1:] else len(candidates), candidate)
+            if len(lines) > 1:
+                # It precedes the labels, which pair its end with the end of another range.
+                candidates.insert(0, candidate)
+            else:
+                candidates.append(candidate)
     ranges: list[PrintedRange] = []
     for candidate in candidates:
         if not any(candidate.box.y.is_aligned_with(other.box.y) for other in ranges):
